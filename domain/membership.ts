@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { DAY_MS, toInstant } from "./clock";
+import { instant } from "./fields";
+
+export const MEMBERSHIP_STATUSES = ["trial", "active", "past_due", "expired", "canceled"] as const;
+export const PLANS = ["monthly", "yearly"] as const;
+export const TRIAL_MS = 30 * DAY_MS;
+export const PAST_DUE_GRACE_MS = 7 * DAY_MS;
+
+export const membershipSchema = z.object({
+  status: z.enum(MEMBERSHIP_STATUSES),
+  plan: z.enum(PLANS).nullable(),
+  trialEndsAt: instant,
+  currentPeriodEnd: instant.nullable(),
+});
+
+export type Membership = z.infer<typeof membershipSchema>;
+export type MembershipStatus = Membership["status"];
+export type Plan = (typeof PLANS)[number];
+
+export function startTrial(now: number): Membership {
+  return { status: "trial", plan: null, trialEndsAt: toInstant(now + TRIAL_MS), currentPeriodEnd: null };
+}
+
+/** When full access stops unless something is paid. */
+export function accessEnd({ status, trialEndsAt, currentPeriodEnd }: Membership): number {
+  const paidUntil = Date.parse(status === "trial" ? trialEndsAt : (currentPeriodEnd ?? trialEndsAt));
+  return status === "active" || status === "past_due" ? paidUntil + PAST_DUE_GRACE_MS : paidUntil;
+}
+
+/** The record with the status that its dates give it now. A renewal that never came is past due. */
+export function membershipAt(membership: Membership, now: number): Membership {
+  const end = accessEnd(membership);
+  if (now >= end) return { ...membership, status: "expired" };
+  const unpaid = membership.status === "active" && now >= end - PAST_DUE_GRACE_MS;
+  return unpaid ? { ...membership, status: "past_due" } : membership;
+}
+
+export function isReadOnly(membership: Membership, now: number): boolean {
+  return membershipAt(membership, now).status === "expired";
+}
+
+export function daysOfAccessLeft(membership: Membership, now: number): number {
+  return Math.max(0, Math.ceil((accessEnd(membership) - now) / DAY_MS));
+}

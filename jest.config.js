@@ -1,5 +1,5 @@
 const untranspiledPackages =
-  "react-native|@react-native|expo|@expo|@sentry/react-native|standard-navigation|uuid";
+  "react-native|@react-native|expo|@expo|@sentry/react-native|standard-navigation|uuid|p-limit|yocto-queue";
 
 export default {
   testTimeout: 60_000,

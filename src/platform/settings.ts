@@ -1,0 +1,14 @@
+import Constants from "expo-constants";
+
+/** What `app.config.ts` puts into a build. */
+export interface BuildSettings {
+  apiUrl?: string;
+  hasIosMapKey: boolean;
+  hasAndroidMapKey: boolean;
+  webMapKey?: string;
+  sentryDsn?: string;
+}
+
+export function readBuildSettings(): BuildSettings {
+  return Constants.expoConfig?.extra as BuildSettings;
+}

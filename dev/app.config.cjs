@@ -1,0 +1,3 @@
+const tsx = require("tsx/cjs/api");
+
+module.exports = tsx.require("../app.config.ts", __filename).default;

@@ -74,3 +74,8 @@ export function nameFiles(family: {
       `${memberFolder(document.memberId)}/${CATEGORY_LABELS[document.category]}/${fileName(document, side, mime)}`,
   };
 }
+
+/** For a member's photo, or an upload that no document names yet. */
+export function unfiledName(mime: FileMime): string {
+  return `Kinflare.${EXTENSIONS[mime]}`;
+}

@@ -22,6 +22,8 @@ export const MAX_CODE_TRIES = 5;
 export const MAX_CODES_PER_ADDRESS_PER_HOUR = 30;
 /** Lower than the address's own limit, so that one stranger cannot use it all up. */
 export const MAX_CODES_PER_ADDRESS_AND_IP_PER_HOUR = 10;
+/** For all addresses together. High, since a carrier puts many phones behind one IP address. */
+export const MAX_CODES_PER_IP_PER_HOUR = 1000;
 
 /** A phone's session has no such limit: the app may sit unopened for a year. */
 export const BROWSER_SESSION_LIFE_MS = 12 * HOUR_MS;

@@ -43,3 +43,19 @@ export function isReadOnly(membership: Membership, now: number): boolean {
 export function daysOfAccessLeft(membership: Membership, now: number): number {
   return Math.max(0, Math.ceil((accessEnd(membership) - now) / DAY_MS));
 }
+
+const PLAN_MS: Record<Plan, number> = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS };
+
+/** The record with that status. Without `until`, it gets dates that make the status true now. */
+export function withStatus(
+  current: Membership,
+  { status, plan: chosen, until }: { status: MembershipStatus; plan?: Plan | null; until?: number },
+  now: number,
+): Membership {
+  if (status === "trial") return startTrial(until === undefined ? now : until - TRIAL_MS);
+  const plan = chosen ?? current.plan ?? (status === "expired" ? null : "monthly");
+  if (!plan) return { status, plan, trialEndsAt: toInstant(until ?? now), currentPeriodEnd: null };
+  const isPaidUp = status === "active" || status === "canceled";
+  const currentPeriodEnd = toInstant(until ?? (isPaidUp ? now + PLAN_MS[plan] : now));
+  return { status, plan, trialEndsAt: current.trialEndsAt, currentPeriodEnd };
+}

@@ -1,8 +1,7 @@
 import { type CountryCode, isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js/min";
-import { invalidField, parseInput } from "./errors";
+import { invalidField } from "./errors";
 import { email } from "./fields";
 import { plainCharacters } from "./text";
-import { z } from "zod";
 
 export function readCountry(country: string): CountryCode {
   if (!isSupportedCountry(country)) throw invalidField("country", "Choose your country.");
@@ -40,11 +39,15 @@ export function isEmailAddress(address: string): boolean {
   return plainCharacters(address).includes("@");
 }
 
+export function readEmail(typed: string, field: string): string {
+  const result = email.safeParse(typed);
+  if (!result.success) throw invalidField(field, result.error.issues[0]?.message ?? "Check this address.");
+  return result.data;
+}
+
 /** Reads a field named `address` that takes an email address or a mobile number. */
 export function readAddress(address: string, country: string): string {
-  return isEmailAddress(address)
-    ? parseInput(z.object({ address: email }), { address }).address
-    : readPhone(address, country, "address");
+  return isEmailAddress(address) ? readEmail(address, "address") : readPhone(address, country, "address");
 }
 
 /** "+1 202 555 0143". An email address comes back as it is. */

@@ -57,12 +57,12 @@ export interface Route extends RouteShape {
   summary: string;
 }
 
-function route<Shape extends RouteShape>(
+function route<Level extends Access, Shape extends RouteShape>(
   address: `${Route["method"]} /${string}`,
-  access: Access,
+  access: Level,
   summary: string,
   shape: Shape,
-): Omit<Route, keyof RouteShape> & Shape {
+): Omit<Route, keyof RouteShape> & { access: Level } & Shape {
   const [method, path] = address.split(" ") as [Route["method"], string];
   return { method, path, access, summary, ...shape };
 }

@@ -1,0 +1,43 @@
+import helmet from "@fastify/helmet";
+import multipart from "@fastify/multipart";
+import Fastify, { type FastifyInstance } from "fastify";
+import { HOUR_MS, MINUTE_MS } from "@domain/clock";
+import { ApiError } from "@domain/errors";
+import { MAX_JSON_BODY_BYTES } from "@domain/limits";
+import type { Context } from "./context";
+import { sendRefusal } from "./lib/refusals";
+import { registerApi } from "./routes";
+import { isPageRequest, registerWebApp, securityHeaders } from "./routes/webApp";
+
+/** The API, and the built web app if `webDir` holds one. */
+export async function buildApp(context: Context, webDir?: string): Promise<FastifyInstance> {
+  const { TRUST_PROXY } = context.config;
+  const app = Fastify({
+    loggerInstance: context.log,
+    // `true` trusts the nearest proxy only. Beyond it, the header says whatever the caller likes.
+    trustProxy: TRUST_PROXY === true ? (_address, hop) => hop === 0 : TRUST_PROXY,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: 2 * MINUTE_MS,
+    requestTimeout: HOUR_MS,
+    // An alert that arrives during a shutdown is still committed, for the next server to send.
+    return503OnClosing: false,
+    frameworkErrors: sendRefusal,
+  });
+
+  // Clients often name JSON as the type of a request that has no body.
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body: string, done) =>
+    body ? void parseJson(request, body, done) : done(null),
+  );
+  app.setErrorHandler(sendRefusal);
+  app.setNotFoundHandler((request, reply) => {
+    if (webDir && isPageRequest(request)) return reply.sendFile("index.html");
+    throw new ApiError("NOT_FOUND");
+  });
+
+  await app.register(helmet, securityHeaders(context.config));
+  await app.register(multipart);
+  if (webDir) await registerWebApp(app, webDir);
+  registerApi(app, context);
+  return app;
+}

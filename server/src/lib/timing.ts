@@ -1,0 +1,53 @@
+import type { Cancel, Clock } from "@domain/clock";
+
+export function pause(clock: Clock, delayMs: number): Promise<void> {
+  return new Promise((resolve) => clock.after(delayMs, resolve));
+}
+
+/** Waits for `work`, but no longer than `limitMs`. The work itself goes on. */
+export async function waitAtMost(clock: Clock, limitMs: number, work: Promise<unknown>): Promise<void> {
+  let cancel: Cancel | undefined;
+  const timeUp = new Promise<void>((resolve) => (cancel = clock.after(limitMs, resolve)));
+  await Promise.race([work, timeUp]).finally(cancel);
+}
+
+export interface Routine {
+  /** Resolves after a whole run that began no earlier than this call. */
+  runNow(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Runs `work` at once and then `intervalMs` after each run ends. Runs never overlap. */
+export function startRoutine(
+  clock: Clock,
+  intervalMs: number,
+  work: () => Promise<unknown>,
+  onError: (error: unknown) => void,
+): Routine {
+  let stopped = false;
+  let waiting = false;
+  let latest = Promise.resolve();
+  let cancel: Cancel | undefined;
+
+  function runNow(): Promise<void> {
+    if (waiting) return latest;
+    waiting = true;
+    latest = latest.then(async () => {
+      waiting = false;
+      cancel?.();
+      if (!stopped) await work().catch(onError);
+      if (!stopped) cancel = clock.after(intervalMs, () => void runNow());
+    });
+    return latest;
+  }
+
+  void runNow();
+  return {
+    runNow,
+    stop() {
+      stopped = true;
+      cancel?.();
+      return latest;
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import type { Context } from "../context";
+import { listActions } from "../queries/assistantActions";
+import { issueAssistantCode } from "../services/calls";
+import type { Handlers } from "./handler";
+
+export function assistantHandlers(context: Context): Handlers<"assistant."> {
+  return {
+    "assistant.code": ({ caller }) => issueAssistantCode(context, caller.account),
+    "assistant.actions": async ({ caller }) => ({
+      items: await listActions(context.pool, caller.account.id),
+    }),
+  };
+}

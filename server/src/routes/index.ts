@@ -1,0 +1,80 @@
+import contentDisposition from "content-disposition";
+import type { FastifyInstance, FastifyReply } from "fastify";
+import { parseInput } from "@domain/errors";
+import { API_PREFIX, type Route, type RouteName, ROUTES } from "@domain/routes";
+import type { Context } from "../context";
+import { ping } from "../db";
+import { accountHandlers } from "./account";
+import { alertHandlers } from "./alerts";
+import { assistantHandlers } from "./assistant";
+import { authHandlers } from "./auth";
+import { consoleHandlers } from "./console";
+import { familyHandlers } from "./family";
+import { fileHandlers } from "./files";
+import { admit } from "./guard";
+import { type Download, type Handlers, UNCHANGED } from "./handler";
+import { pinHandlers } from "./pin";
+import { recordHandlers } from "./records";
+import { sessionHandlers } from "./sessions";
+
+function createHandlers(context: Context): Handlers {
+  return {
+    health: () => ping(context.pool).then(() => ({ status: "ok" })),
+    ...authHandlers(context),
+    ...sessionHandlers(context),
+    ...pinHandlers(context),
+    ...alertHandlers(context),
+    ...familyHandlers(context),
+    ...recordHandlers(context, "members"),
+    ...recordHandlers(context, "healthItems"),
+    ...recordHandlers(context, "contacts"),
+    ...recordHandlers(context, "documents"),
+    ...recordHandlers(context, "passwords"),
+    ...fileHandlers(context),
+    ...accountHandlers(context),
+    ...assistantHandlers(context),
+    ...consoleHandlers(context),
+  };
+}
+
+function sendDownload(reply: FastifyReply, { name, mime, sizeBytes, content }: Download) {
+  // The plain name is kept to ASCII: Node would garble Latin-1 in this header.
+  const disposition = contentDisposition(name, { fallback: name.replace(/[^ -~]/g, "_") });
+  return reply
+    .type(mime)
+    .headers({ "content-length": sizeBytes, "content-disposition": disposition })
+    .send(content);
+}
+
+/** Registers the whole route table: guard, then validation, then the route's handler. */
+export function registerApi(app: FastifyInstance, context: Context): void {
+  const handlers = createHandlers(context);
+  app.decorateRequest("caller", null);
+
+  for (const [name, route] of Object.entries(ROUTES) as [RouteName, Route][]) {
+    const handle = handlers[name] as (incoming: object) => Promise<unknown>;
+    app.route({
+      method: route.method,
+      url: API_PREFIX + route.path,
+      exposeHeadRoute: route.access === "public",
+      // Before the body is read, so that a stranger's upload costs nothing.
+      async onRequest(request, reply) {
+        reply.header("cache-control", "no-store");
+        request.setDecorator("caller", await admit(context, request, route));
+      },
+      async handler(request, reply) {
+        const answer = await handle({
+          params: route.params && parseInput(route.params, request.params),
+          query: route.query && parseInput(route.query, request.query),
+          body: route.body && parseInput(route.body, request.body),
+          caller: request.getDecorator("caller"),
+          request,
+          reply,
+        });
+        if (route.download) return sendDownload(reply, answer as Download);
+        if (answer === UNCHANGED) return reply.code(304).send();
+        return route.answer ? answer : reply.code(204).send();
+      },
+    });
+  }
+}

@@ -1,0 +1,85 @@
+import type { FastifyInstance } from "fastify";
+import { type Clock, SECOND_MS } from "@domain/clock";
+import { buildApp } from "./app";
+import type { Config } from "./config";
+import type { Basics, Context } from "./context";
+import { createPool, migrate } from "./db";
+import { createMailer } from "./delivery/mail";
+import { startNotices } from "./delivery/notices";
+import { startOutbox } from "./delivery/outbox";
+import { acceptReceipt } from "./delivery/receipts";
+import { createTexter } from "./delivery/sms";
+import { openFolderStore } from "./lib/fileStore";
+import { createKeyring } from "./lib/keyring";
+import { createLog, type LogStream } from "./lib/logging";
+import { type Routine, waitAtMost } from "./lib/timing";
+import { settleMasterKeyCheck } from "./queries/accounts";
+import { startHousekeeping } from "./services/housekeeping";
+
+/** How long each stage of a shutdown waits for work in hand. */
+const SHUTDOWN_WAIT_MS = 5 * SECOND_MS;
+
+interface ServerOptions {
+  config: Config;
+  clock: Clock;
+  webDir?: string;
+  /** Standard output, unless given. */
+  logStream?: LogStream;
+}
+
+export interface Server {
+  app: FastifyInstance;
+  context: Context;
+  housekeeping: Routine;
+  close(): Promise<void>;
+}
+
+async function prepareDatabase({ pool, keyring }: Basics): Promise<void> {
+  await migrate(pool);
+  const id = "master key check";
+  const wrappedKey = await settleMasterKeyCheck(pool, keyring.newWrappedKey(id));
+  try {
+    keyring.unwrapKey({ id, wrappedKey });
+  } catch {
+    throw new Error("MASTER_KEY is not the key that this database was sealed with.");
+  }
+}
+
+/** Migrates the database and starts the background work. The caller makes `app` listen. */
+export async function createServer({ config, clock, webDir, logStream }: ServerOptions): Promise<Server> {
+  const store = await openFolderStore(config.FILES_DIR);
+  const pool = createPool(config.DATABASE_URL, config.DATABASE_CONNECTIONS);
+  const basics = {
+    config,
+    clock,
+    store,
+    pool,
+    keyring: createKeyring(config.MASTER_KEY),
+    log: createLog(logStream),
+  };
+  await prepareDatabase(basics).catch(async (error: unknown) => {
+    await pool.end();
+    throw error;
+  });
+
+  const mailer = createMailer(basics);
+  const texter = createTexter(basics, (receipt) => acceptReceipt(pool, receipt, clock.now()));
+  const sending = { ...basics, mailer, texter };
+  const context = { ...sending, outbox: startOutbox(sending), notices: startNotices(sending) };
+  const housekeeping = startHousekeeping(basics);
+  const app = await buildApp(context, webDir);
+
+  async function close() {
+    await waitAtMost(clock, SHUTDOWN_WAIT_MS, app.close());
+    app.server.closeAllConnections();
+    const routines = [context.outbox, context.notices, housekeeping];
+    await waitAtMost(clock, SHUTDOWN_WAIT_MS, Promise.all(routines.map((routine) => routine.stop())));
+    await waitAtMost(
+      clock,
+      SHUTDOWN_WAIT_MS,
+      Promise.all([mailer.close(), texter.close()]).then(() => pool.end()),
+    );
+  }
+
+  return { app, context, housekeeping, close };
+}

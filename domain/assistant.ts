@@ -83,3 +83,8 @@ export type AssistantAction = z.infer<typeof assistantActionSchema>;
 export type Call = z.infer<typeof callSchema>;
 export type ConsoleDocument = z.infer<typeof consoleDocumentSchema>;
 export type SendChannel = (typeof SEND_CHANNELS)[number];
+
+/** "482 916": easier to read out. */
+export function inTwoHalves(code: string): string {
+  return `${code.slice(0, code.length / 2)} ${code.slice(code.length / 2)}`;
+}

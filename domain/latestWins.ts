@@ -23,6 +23,11 @@ export function clampStamp(stamp: string | undefined, now: number): string {
   return toInstant(stamp ? Math.min(Date.parse(stamp), now) : now);
 }
 
+/** The stamp for a new edit: now, but always later than every version that its author was looking at. */
+export function stampAfter(seen: Stamped[], now: number): string {
+  return toInstant(Math.max(now, ...seen.map(({ updatedAt }) => Date.parse(updatedAt) + 1)));
+}
+
 function differs(record: object, fields: object): boolean {
   return Object.entries(fields).some(
     ([name, value]) =>

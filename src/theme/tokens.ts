@@ -14,6 +14,7 @@ export const colors = {
   dock: "rgba(255,255,255,0.94)",
   field: "rgba(255,255,255,0.9)",
   fieldBorder: "#8A8D9C",
+  placeholder: "#6C7082",
   markHouse: "#F8DEC0",
   markSpark: "#FF7A5C",
 } as const;

@@ -1,0 +1,1 @@
+export { LockerScreen as default } from "@/components/locker/LockerScreen";

@@ -1,0 +1,1 @@
+export { PasswordList as default } from "@/components/passwords/PasswordList";

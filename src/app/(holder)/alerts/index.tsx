@@ -1,0 +1,1 @@
+export { RecentAlerts as default } from "@/components/alert/RecentAlerts";

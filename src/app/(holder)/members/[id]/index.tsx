@@ -1,0 +1,10 @@
+import type { ReactNode } from "react";
+import { MemberDetail } from "@/components/members/MemberDetail";
+import { useProfile } from "@/components/members/useProfile";
+import { Missing } from "@/components/shell/Missing";
+
+export default function Member(): ReactNode {
+  const profile = useProfile();
+  if (!profile) return <Missing what="profile" />;
+  return <MemberDetail profile={profile} />;
+}

@@ -1,0 +1,1 @@
+export { BackupAddress as default } from "@/components/account/BackupAddress";

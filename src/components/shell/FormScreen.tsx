@@ -1,0 +1,58 @@
+import { type Href, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import type { ReactNode } from "react";
+import { useApp } from "@/state/contexts";
+import type { DraftForm } from "@/state/forms/useForm";
+import { Button } from "@/ui/Button";
+import { ErrorText } from "@/ui/FieldFrame";
+import { Screen } from "@/ui/Screen";
+import { goBack } from "./navigation";
+
+interface Props {
+  title: string;
+  kicker?: string;
+  /** Where Close leads when the form was opened by its address. */
+  parent: Href;
+  form: Pick<DraftForm<object>, "busy" | "error" | "hasChanges" | "discard">;
+  saveLabel?: string;
+  onSave(): void;
+  children: ReactNode;
+}
+
+/** A form with its Save button, which asks before its changes are thrown away. */
+export function FormScreen({
+  title,
+  kicker,
+  parent,
+  form,
+  saveLabel = "Save",
+  onSave,
+  children,
+}: Props): ReactNode {
+  const { dialogs } = useApp();
+  const navigation = useNavigation();
+
+  usePreventRemove(form.hasChanges(), async ({ data }) => {
+    const question = {
+      title: "Discard your changes?",
+      text: "They have not been saved.",
+      cancelLabel: "Keep editing",
+    };
+    if (form.hasChanges() && !(await dialogs.confirm({ ...question, label: "Discard", look: "alert" })))
+      return;
+    form.discard();
+    navigation.dispatch(data.action);
+  });
+
+  const footer = (
+    <>
+      <ErrorText>{form.error}</ErrorText>
+      <Button label={saveLabel} busy={form.busy} onPress={onSave} />
+    </>
+  );
+  return (
+    <Screen title={title} kicker={kicker} closes onBack={() => goBack(parent)} footer={footer}>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,210 @@
+import { type Alert, ALERT_RETRY_PERIOD_MS } from "@domain/alert";
+import type { AlertContent } from "@domain/alertText";
+import { SECOND_MS } from "@domain/clock";
+import { ApiError, hasCode } from "@domain/errors";
+import { createStore } from "zustand/vanilla";
+import type { Adapters } from "../adapters";
+import type { Backend } from "../api/backend";
+import { waitAtMost } from "../api/deadline";
+import { createRetryLoop, isPermanent, type RetryLoop } from "../api/retry";
+import { inBackground } from "../background";
+import type { FamilyService } from "../family/family";
+import { newId } from "../ids";
+import type { Stored } from "../storage/storedValues";
+import type { Vault } from "../storage/vault";
+import type { Watchable } from "../store";
+import { describeFix, isFresh, type LocationService, newerFix, secondsSince } from "./location";
+
+export type OutgoingAlert = Stored<"alerts">[number];
+export type NewAlert = Pick<OutgoingAlert, "kind" | "message" | "channels" | "contactIds">;
+
+const CONTACT_SYNC_WAIT_MS = 2 * SECOND_MS;
+/** With no answer by then, the screen calls the alert queued and offers the phone's own composer. */
+const PATIENCE_MS = 3 * SECOND_MS;
+
+/** The alerts that the server has not finished with. It runs while the app is locked. */
+export interface AlertQueue {
+  store: Watchable<{ outgoing: OutgoingAlert[] }>;
+  /** Stores the alert, gives the location up to 10 s, and sends it. Returns its id. */
+  raise(alert: NewAlert, options?: { locateAfresh: boolean }): string;
+  /** Stops waiting, for a fix or for the next retry. */
+  sendNow(id: string): void;
+  /** Cancels a waiting alert, or dismisses a failed one. */
+  remove(id: string): void;
+  retryAll(): void;
+  stop(): void;
+}
+
+interface Dependencies extends Pick<Adapters, "clock" | "device"> {
+  backend: Backend;
+  vault: Vault;
+  location: LocationService;
+  family: FamilyService;
+  /** `cancelled` when the parent's cancel came too late. */
+  onAccepted(alert: Alert, cancelled: boolean): void;
+}
+
+export function isWaiting({ phase }: OutgoingAlert): boolean {
+  return phase !== "accepted" && phase !== "failed";
+}
+
+export function contentOf({ kind, message, fix, raisedAt }: OutgoingAlert, now: number): AlertContent {
+  return { kind, message, ...describeFix(fix, now), waitedS: secondsSince(raisedAt, now) };
+}
+
+/** Whether an edit that changes who gets alerts has yet to reach the server. */
+export function hasContactEdits({ queue }: FamilyService): boolean {
+  return queue.store
+    .getState()
+    .queue.some(({ kind, action }) => kind === "contacts" || (kind === "members" && action === "delete"));
+}
+
+export async function openAlertQueue({
+  clock,
+  device,
+  backend,
+  vault,
+  location,
+  family,
+  onAccepted,
+}: Dependencies): Promise<AlertQueue> {
+  const restored = ((await vault.read("alerts")) ?? []).map((alert): OutgoingAlert =>
+    isWaiting(alert) ? { ...alert, phase: "queued" } : alert,
+  );
+  const store = createStore(() => ({ outgoing: restored }));
+  const all = () => store.getState().outgoing;
+  const find = (id: string) => all().find((alert) => alert.id === id);
+  const loops = new Map<string, RetryLoop>();
+  let stopped = false;
+
+  function keep(outgoing: OutgoingAlert[]) {
+    store.setState({ outgoing });
+    // A full disk must not stop an alert.
+    inBackground(vault.write("alerts", outgoing));
+  }
+  const update = (id: string, change: Partial<OutgoingAlert>) =>
+    keep(all().map((alert) => (alert.id === id ? { ...alert, ...change } : alert)));
+
+  function remove(id: string) {
+    loops.get(id)?.stop();
+    loops.delete(id);
+    keep(all().filter((alert) => alert.id !== id));
+  }
+
+  async function post({ id, kind, channels, contactIds, raisedAt }: OutgoingAlert) {
+    if (clock.now() - raisedAt >= ALERT_RETRY_PERIOD_MS) {
+      return update(id, { phase: "failed", error: "Kinflare could not be reached for 24 hours." });
+    }
+    // "I'm safe" must not overtake the call for help that it answers.
+    const earlier = all().slice(
+      0,
+      all().findIndex((other) => other.id === id),
+    );
+    if (kind === "safe" && earlier.some(isWaiting)) throw new ApiError("UNAVAILABLE");
+    if (hasContactEdits(family)) await waitAtMost(clock, CONTACT_SYNC_WAIT_MS, family.refresh());
+
+    const unsyncedContactIds = hasContactEdits(family)
+      ? (contactIds ?? []).filter((contactId) => !family.isSynced(contactId))
+      : [];
+    const alert = find(id);
+    if (!alert) return;
+    const answer = await backend.call("alerts.send", {
+      body: { id, channels, contactIds, ...contentOf(alert, clock.now()) },
+    });
+    onAccepted(answer, !find(id));
+    if (unsyncedContactIds.length === 0) return remove(id);
+    update(id, { phase: "accepted", unsyncedContactIds, error: null });
+    repeatForSyncedContacts();
+  }
+
+  async function attempt(id: string) {
+    const alert = find(id);
+    if (!alert || !isWaiting(alert)) return;
+    const cancelPatience = clock.after(PATIENCE_MS, () => update(id, { phase: "queued" }));
+    try {
+      await post(alert);
+    } catch (error) {
+      // A practice that went out hours later would only frighten people.
+      const givesUp = isPermanent(error) || (alert.kind === "practice" && hasCode(error, "RATE_LIMITED"));
+      const reason = error instanceof ApiError && !hasCode(error, "UNAVAILABLE") ? error.message : null;
+      update(id, { phase: givesUp ? "failed" : "queued", error: reason });
+      if (givesUp) return;
+      if (alert.kind !== "safe" && !isFresh(alert.fix, clock.now())) void location.search();
+      throw error;
+    } finally {
+      cancelPatience();
+    }
+  }
+
+  function sendNow(id: string) {
+    if (stopped || !find(id)) return;
+    if (find(id)?.phase === "locating") update(id, { phase: "sending" });
+    // Each alert has its own loop, so that one hung request delays no other.
+    const loop = loops.get(id) ?? createRetryLoop(clock, () => attempt(id));
+    loops.set(id, loop);
+    void loop.run();
+  }
+
+  const sendEach = (phase: OutgoingAlert["phase"]) =>
+    all().forEach((alert) => alert.phase === phase && sendNow(alert.id));
+
+  function repeatForSyncedContacts() {
+    for (const { id, phase, raisedAt, unsyncedContactIds } of all()) {
+      if (phase !== "accepted") continue;
+      if (clock.now() - raisedAt >= ALERT_RETRY_PERIOD_MS) remove(id);
+      else if (unsyncedContactIds.some(family.isSynced)) {
+        update(id, { phase: "sending" });
+        sendNow(id);
+      }
+    }
+  }
+
+  const subscriptions = [
+    family.store.subscribe(repeatForSyncedContacts),
+    location.store.subscribe(({ fix }, before) => {
+      if (fix === before.fix) return;
+      for (const alert of all().filter(isWaiting)) {
+        if (alert.kind !== "safe") update(alert.id, { fix: newerFix(alert.fix, fix) });
+      }
+    }),
+    // Timers stop in the background, so an alert that waited there for its fix might never leave.
+    device.lifecycle.onPresence((presence) => presence === "background" && sendEach("locating")),
+  ];
+
+  return {
+    store,
+    sendNow,
+    remove,
+    retryAll: () => sendEach("queued"),
+
+    raise(request, options) {
+      const id = newId(device.crypto);
+      const wantsFix = request.kind !== "safe";
+      const fix = wantsFix ? location.store.getState().fix : null;
+      // Once the parent is safe, a contact who syncs late must not get the old call for help.
+      const others = all().filter(({ phase }) => wantsFix || phase !== "accepted");
+      keep([
+        ...others,
+        {
+          ...request,
+          id,
+          fix,
+          raisedAt: clock.now(),
+          phase: "locating",
+          unsyncedContactIds: [],
+          error: null,
+        },
+      ]);
+
+      if (!wantsFix || (isFresh(fix, clock.now()) && !options?.locateAfresh)) sendNow(id);
+      else void location.search().then(() => find(id)?.phase === "locating" && sendNow(id));
+      return id;
+    },
+
+    stop() {
+      stopped = true;
+      subscriptions.forEach((cancel) => cancel());
+      loops.forEach((loop) => loop.stop());
+    },
+  };
+}

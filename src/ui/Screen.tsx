@@ -1,0 +1,113 @@
+import { createContext, type ReactNode, use } from "react";
+import { KeyboardAvoidingView, type NativeScrollEvent, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, sizes, space } from "@/theme/tokens";
+import { usePageTitle } from "./browserHooks";
+import { DOCK_CLEARANCE } from "./Dock";
+import { Header, type HeaderProps } from "./Header";
+import { useWide } from "./layout";
+import { Wash } from "./Wash";
+
+/** The navigation around a screen: it leaves room for a dock, and shares a sidebar's wash. */
+export const SurroundContext = createContext<"dock" | "sidebar" | null>(null);
+
+export interface PageProps {
+  /** The browser tab's title. Browsers keep it in their history, so it never names anyone. */
+  pageTitle: string;
+  /** `form` is a narrow column; `page` spreads over a wide window. */
+  width?: "form" | "page";
+  /** The main action: pinned to the bottom on a phone, after the content in a wide window. */
+  footer?: ReactNode;
+  /** `centered` in the window, or `fixed` to it for content that scrolls by itself. */
+  layout?: "top" | "centered" | "fixed";
+  /** White instead of the wash. */
+  plain?: boolean;
+  onNearEnd?(): void;
+  children?: ReactNode;
+}
+
+/** The frame of every screen: safe areas, scrolling, and room for the keyboard. */
+export function Page({
+  pageTitle,
+  width = "form",
+  footer,
+  layout = "top",
+  plain,
+  onNearEnd,
+  children,
+}: PageProps): ReactNode {
+  usePageTitle(pageTitle);
+  const insets = useSafeAreaInsets();
+  const surround = use(SurroundContext);
+  const wide = useWide();
+
+  const column = [styles.column, { maxWidth: sizes[width] }, wide && width === "page" && styles.wideColumn];
+  const bottom = insets.bottom + space.xl + (surround === "dock" ? DOCK_CLEARANCE : 0);
+  const pinned = Boolean(footer) && !wide;
+  const content = [
+    column,
+    { paddingTop: wide ? space.xxl : space.xl, paddingBottom: pinned ? space.lg : bottom },
+  ];
+  const body = (
+    <>
+      {children}
+      {footer && wide ? <View style={styles.inlineFooter}>{footer}</View> : null}
+    </>
+  );
+
+  function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    if (contentOffset.y + 2 * layoutMeasurement.height > contentSize.height) onNearEnd?.();
+  }
+
+  return (
+    <View role="main" style={[styles.fill, { paddingTop: insets.top }, plain && styles.plain]}>
+      {!plain && surround !== "sidebar" && <Wash />}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {layout === "fixed" ? (
+          <View style={[styles.fill, content]}>{body}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={100}
+            onScroll={onNearEnd && (({ nativeEvent }) => onScroll(nativeEvent))}
+            contentContainerStyle={[content, layout === "centered" && styles.centered]}
+          >
+            {body}
+          </ScrollView>
+        )}
+        {pinned && <View style={[column, styles.pinnedFooter, { paddingBottom: bottom }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export type ScreenProps = HeaderProps & Omit<PageProps, "pageTitle"> & { pageTitle?: string };
+
+/** A page under the usual header. */
+export function Screen({
+  title,
+  kicker,
+  onBack,
+  closes,
+  actions,
+  pageTitle = title,
+  children,
+  ...page
+}: ScreenProps): ReactNode {
+  return (
+    <Page pageTitle={pageTitle} {...page}>
+      <Header {...{ title, kicker, onBack, closes, actions }} />
+      {children}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  plain: { backgroundColor: colors.white },
+  column: { width: "100%", alignSelf: "center", gap: space.md, paddingHorizontal: space.xl },
+  wideColumn: { paddingHorizontal: space.xxl },
+  centered: { flexGrow: 1, justifyContent: "center" },
+  inlineFooter: { gap: space.md, marginTop: space.md },
+  pinnedFooter: { paddingTop: space.sm },
+});

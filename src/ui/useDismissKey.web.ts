@@ -1,0 +1,5 @@
+import { useKeyDown } from "./browserHooks";
+
+export function useDismissKey(onDismiss: () => void): void {
+  useKeyDown((key) => key === "Escape" && onDismiss());
+}

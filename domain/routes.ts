@@ -71,11 +71,15 @@ const byId = z.object({ id });
 const byKey = z.object({ key: id });
 const pinVersion = z.object({ pinVersion: z.int() });
 
-function recordRoutes<Kind extends RecordKind>(kind: Kind) {
-  const path: `/${string}` = RECORDS[kind].path;
-  const edit: (typeof RECORDS)[Kind]["edit"] = RECORDS[kind].edit;
-  const summary: (typeof RECORDS)[Kind]["summary"] = RECORDS[kind].summary;
-  const full: (typeof RECORDS)[Kind]["full"] = RECORDS[kind].full;
+function recordRoutes<
+  Kind extends RecordKind,
+  Edit extends z.ZodType,
+  Summary extends z.ZodType,
+  Full extends z.ZodType,
+>(
+  kind: Kind,
+  { path, edit, summary, full }: { path: `/${string}`; edit: Edit; summary: Summary; full: Full },
+) {
   const verbs = {
     list: route(`GET ${path}`, "unlocked", "List the records, without their secrets", {
       answer: listOf(summary),
@@ -161,11 +165,11 @@ export const ROUTES = {
   "family.get": route("GET /family", "unlocked", "Read the whole family; 304 for a current ETag", {
     answer: familySchema,
   }),
-  ...recordRoutes("members"),
-  ...recordRoutes("healthItems"),
-  ...recordRoutes("contacts"),
-  ...recordRoutes("documents"),
-  ...recordRoutes("passwords"),
+  ...recordRoutes("members", RECORDS.members),
+  ...recordRoutes("healthItems", RECORDS.healthItems),
+  ...recordRoutes("contacts", RECORDS.contacts),
+  ...recordRoutes("documents", RECORDS.documents),
+  ...recordRoutes("passwords", RECORDS.passwords),
 
   "files.upload": route("POST /files", "unlocked", "Store a JPEG, PNG or PDF of at most 15 MB", {
     upload: true,

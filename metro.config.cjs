@@ -1,1 +1,2 @@
+/* global __dirname */
 module.exports = require("./scripts/metroConfig.cjs")(__dirname);

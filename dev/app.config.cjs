@@ -1,3 +1,4 @@
+/* global __filename */
 const tsx = require("tsx/cjs/api");
 
 module.exports = tsx.require("../app.config.ts", __filename).default;

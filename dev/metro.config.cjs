@@ -1,3 +1,4 @@
+/* global __dirname */
 const { resolve } = require("node:path");
 
 const config = require("../scripts/metroConfig.cjs")(__dirname);

@@ -59,7 +59,10 @@ Kinflare is running. Ctrl-C ends it.
   Assistant console  ${browser.url}/console
   Inbox              ${inboxUrl}
 
-${JSON.stringify(logins)}
+  Sample family      ${logins.email}, PIN ${logins.pin}
+  Sample staff       ${logins.staffEmail}
+
+Sign-in codes arrive in the inbox. The first page takes a while, as Metro bundles the app.
 `);
 
   metro.process.stdout?.pipe(process.stdout);

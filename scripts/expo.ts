@@ -10,7 +10,7 @@ export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 
 /** Each entry is an Expo project of its own, so the bundler has nothing to swap. */
 const PROJECTS = { production: ROOT, dev: join(ROOT, "dev") };
-const PDFJS_SUPPORT_FOLDERS = ["cmaps", "iccs", "standard_fonts", "wasm"];
+const PDFJS_SUPPORT_FILES = ["legacy/build/pdf.worker.min.mjs", "cmaps", "iccs", "standard_fonts", "wasm"];
 
 type Entry = keyof typeof PROJECTS;
 /** Settings of `app.config.ts`, laid over the environment's. */
@@ -29,7 +29,7 @@ async function stagePublicFolder(folder: string): Promise<void> {
   const pdfjsManifest = packages.resolve("pdfjs-dist/package.json");
   const { version } = packages(pdfjsManifest) as { version: string };
   await cp(join(ROOT, "public"), folder, { recursive: true });
-  for (const name of PDFJS_SUPPORT_FOLDERS) {
+  for (const name of PDFJS_SUPPORT_FILES) {
     await cp(join(dirname(pdfjsManifest), name), join(folder, "pdfjs", version, name), { recursive: true });
   }
 }

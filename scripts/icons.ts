@@ -1,5 +1,6 @@
 import { join } from "node:path";
 import sharp from "sharp";
+import { mark } from "../src/theme/mark";
 import { colors } from "../src/theme/tokens";
 import { ROOT } from "./expo";
 
@@ -15,7 +16,7 @@ const ICONS: Record<string, Icon> = {
   "icon.png": { sizePx: 1024, corner: 0, markScale: 1 },
   // Android shows only the middle two thirds, in a shape of the launcher's choosing.
   "adaptive-icon.png": { sizePx: 1024, markScale: 0.62 },
-  "splash.png": { sizePx: 512, corner: 28, markScale: 1 },
+  "splash.png": { sizePx: 512, corner: 26, markScale: 1 },
   "favicon.png": { sizePx: 96, corner: 24, markScale: 1.2 },
 };
 
@@ -23,9 +24,9 @@ function draw({ sizePx, corner, markScale }: Icon): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="${sizePx}" height="${sizePx}">
     ${corner === undefined ? "" : `<rect width="100" height="100" rx="${corner}" fill="${colors.action}"/>`}
     <g transform="translate(50 50) scale(${markScale}) translate(-50 -50)">
-      <path d="M50 21 76 44V72a6 6 0 0 1-6 6H30a6 6 0 0 1-6-6V44Z" fill="none"
-        stroke="${colors.markHouse}" stroke-width="5.5" stroke-linejoin="round"/>
-      <path d="M50 37Q53 51 67 54 53 57 50 71 47 57 33 54 47 51 50 37Z" fill="${colors.markSpark}"/>
+      <path d="${mark.house}" fill="none"
+        stroke="${colors.markHouse}" stroke-width="${mark.houseStroke}" stroke-linejoin="round"/>
+      <path d="${mark.spark}" fill="${colors.markSpark}"/>
     </g>
   </svg>`;
 }

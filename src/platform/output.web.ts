@@ -1,5 +1,6 @@
 import { ApiError, errorBodySchema } from "@domain/errors";
 import type { LargeDownload, Output } from "@/services/device";
+import { print } from "./print.web";
 
 function saveBlob(fileName: string, blob: Blob): void {
   const link = document.createElement("a");
@@ -28,23 +29,6 @@ async function fetchZip({ url, headers, signal, onProgress }: LargeDownload): Pr
   });
   // The browser keeps a streamed blob outside the page's memory.
   return new Response(response.body?.pipeThrough(meter), { headers: response.headers }).blob();
-}
-
-function print(html: string): Promise<void> {
-  const frame = document.createElement("iframe");
-  frame.sandbox.add("allow-same-origin", "allow-modals");
-  frame.inert = true;
-  // Firefox and Safari print a blank page from a frame that is not displayed.
-  frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0";
-  frame.srcdoc = html;
-  return new Promise((resolve) => {
-    frame.addEventListener("load", () => {
-      frame.contentWindow?.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
-      frame.contentWindow?.print();
-      resolve();
-    });
-    document.body.append(frame);
-  });
 }
 
 export const output: Output = {

@@ -1,4 +1,5 @@
 import type { PlainCopies } from "@/services/device";
+import { discardPrintout } from "./print.web";
 
 export function createPlainCopies(): PlainCopies {
   const liveUris = new Set<string>();
@@ -15,6 +16,9 @@ export function createPlainCopies(): PlainCopies {
       liveUris.add(uri);
       return { uri, formPart: blob, release: () => release(uri) };
     },
-    releaseAll: () => liveUris.forEach(release),
+    releaseAll() {
+      liveUris.forEach(release);
+      discardPrintout();
+    },
   };
 }

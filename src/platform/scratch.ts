@@ -45,7 +45,8 @@ export function scratchFolder(name: OwnFolder): Directory {
 export function newScratchFile(parent: OwnFolder, fileName: string): File {
   const folder = new Directory(scratchFolder(parent), randomUUID());
   folder.create({ intermediates: true });
-  return new File(folder, fileName.replace(/[/\\]/g, "-"));
+  // Slashes would leave the folder. The module does not escape the others, and Android then refuses the path.
+  return new File(folder, fileName.replace(/[/\\[\]^|]/g, "-"));
 }
 
 /** Never throws, since a lock must go ahead. What stays is met again by the next sweep. */

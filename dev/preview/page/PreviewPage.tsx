@@ -13,6 +13,7 @@ const MINUTES_AWAY = [1, 3, 20];
 export function PreviewPage(): ReactNode {
   const phone = useRef<HTMLIFrameElement>(null);
   const [launches, setLaunches] = useState(0);
+  const [loaded, setLoaded] = useState(false);
   const [switches, showSwitches] = useState(readSwitches);
   useEffect(() => onSwitches((now) => showSwitches(now)), []);
 
@@ -27,8 +28,16 @@ export function PreviewPage(): ReactNode {
   return (
     <main>
       <div className="phone">
-        <iframe key={launches} ref={phone} title="Kinflare on a phone" src="/" inert={switches.background} />
-        {switches.background && <p className="away">In the background</p>}
+        <iframe
+          key={launches}
+          ref={phone}
+          title="Kinflare on a phone"
+          src="/"
+          inert={switches.background}
+          onLoad={() => setLoaded(true)}
+        />
+        {!loaded && <p className="away">Starting Kinflare…</p>}
+        {loaded && switches.background && <p className="away">In the background</p>}
       </div>
 
       <div className="switches">

@@ -46,7 +46,13 @@ function rebuildEvent(event: ErrorEvent): ErrorEvent | null {
 export function crashOptions(dsn: string): ReactNativeOptions {
   return {
     dsn,
-    beforeSend: rebuildEvent,
+    beforeSend(event, hint) {
+      // Attachments travel beside the event.
+      hint.attachments = [];
+      return rebuildEvent(event);
+    },
+    // It would make an exception of every message.
+    attachStacktrace: false,
     maxBreadcrumbs: 0,
     sendClientReports: false,
     enableAutoSessionTracking: false,

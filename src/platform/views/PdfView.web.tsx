@@ -20,23 +20,25 @@ function pageInView(area: HTMLElement): number {
 function Document({ uri, label, password, zoom, onZoom, onPage, onError }: PdfViewProps): ReactNode {
   const [pages, setPages] = useState<PDFPageProxy[] | null>(null);
 
-  const load = useEffectEvent(async (signal: AbortSignal) => {
-    try {
-      const { openPdf } = await import("./pdfDocument.web");
-      const opened = await openPdf(uri, password, signal);
-      signal.throwIfAborted();
-      setPages(opened);
-      onPage(1, opened.length);
-    } catch (error) {
-      if (!signal.aborted) onError((error as Error).name === "PasswordException" ? "password" : "unreadable");
-    }
-  });
+  const reportOpened = useEffectEvent((pageCount: number) => onPage(1, pageCount));
+  const reportFailure = useEffectEvent(({ name }: Error) =>
+    onError(name === "PasswordException" ? "password" : "unreadable"),
+  );
 
   useEffect(() => {
     const lifetime = new AbortController();
-    void load(lifetime.signal);
+    import("./pdfDocument.web")
+      .then(({ openPdf }) => openPdf(uri, password, lifetime.signal))
+      .then((opened) => {
+        lifetime.signal.throwIfAborted();
+        setPages(opened);
+        reportOpened(opened.length);
+      })
+      .catch((error: Error) => {
+        if (!lifetime.signal.aborted) reportFailure(error);
+      });
     return () => lifetime.abort();
-  }, []);
+  }, [uri, password]);
 
   if (!pages)
     return <ActivityIndicator aria-label="Opening the PDF" color={colors.fieldBorder} style={{ flex: 1 }} />;

@@ -89,7 +89,8 @@ export function PictureView({ uri, label, zoom, onZoom }: PictureViewProps): Rea
         <View style={styles.fill} onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}>
           <Animated.Image
             source={{ uri }}
-            alt={label}
+            accessible
+            aria-label={label}
             resizeMode="contain"
             // Android would otherwise decode only as many pixels as the unzoomed view shows.
             resizeMethod="scale"

@@ -1,7 +1,15 @@
-import { getDocument, type PDFPageProxy, PDFWorker, version } from "pdfjs-dist/legacy/build/pdf.mjs";
+import {
+  getDocument,
+  GlobalWorkerOptions,
+  type PDFPageProxy,
+  version,
+} from "pdfjs-dist/legacy/build/pdf.mjs";
 
-/** The build copies pdf.js's fonts, character maps and decoders for scanned pages to here. */
+/** The build copies pdf.js's worker, fonts, character maps and decoders for scanned pages to here. */
 const SUPPORT_FILES = `/pdfjs/${version}`;
+
+// The worker is served as it is. Bundled by Metro, it cannot load its decoders.
+GlobalWorkerOptions.workerSrc = `${SUPPORT_FILES}/legacy/build/pdf.worker.min.mjs`;
 
 /** Opens a PDF in a worker of its own. Aborting ends the worker, and so drops the document from memory. */
 export async function openPdf(
@@ -12,12 +20,9 @@ export async function openPdf(
   const data = await (await fetch(uri, { signal })).arrayBuffer();
   signal.throwIfAborted();
 
-  const port = new Worker(new URL("./pdfWorker.web", window.location.href));
-  const workerFailure = new Promise<never>((_, reject) => port.addEventListener("error", reject));
   const loading = getDocument({
     data,
     password,
-    worker: PDFWorker.create({ port }),
     cMapUrl: `${SUPPORT_FILES}/cmaps/`,
     iccUrl: `${SUPPORT_FILES}/iccs/`,
     standardFontDataUrl: `${SUPPORT_FILES}/standard_fonts/`,
@@ -25,8 +30,8 @@ export async function openPdf(
     useSystemFonts: false,
     isEvalSupported: false,
   });
-  signal.addEventListener("abort", () => void loading.destroy().finally(() => port.terminate()));
+  signal.addEventListener("abort", () => void loading.destroy());
 
-  const pdf = await Promise.race([loading.promise, workerFailure]);
+  const pdf = await loading.promise;
   return Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
 }

@@ -53,7 +53,7 @@ export const email: TextSchema = z
   .overwrite((text) =>
     plainCharacters(text)
       // As copied from a mail app: "Sam Okafor <sam@example.org>" or a mailto link.
-      .replace(/^[^<>@]*<([^<>]+)>$/, "$1")
+      .replace(/^(?:[^<>@]*|"[^"]*" *)<([^<>]+)>$/, "$1")
       .toLowerCase()
       .replace(/^mailto:/, "")
       .replace(/’/g, "'"),

@@ -24,7 +24,8 @@ export function safeName(text: string, maxChars: number): string {
 
 /** Numbers the repeats. Names that differ only in case are one file on most computers. */
 function createNumberer(): (name: string) => string {
-  const taken = new Set<string>();
+  // The export keeps these two beside the members' folders.
+  const taken = new Set(["index.html", "family.json"]);
   const nextNumber = new Map<string, number>();
   return (name) => {
     let number = nextNumber.get(name) ?? 2;

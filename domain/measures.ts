@@ -7,7 +7,9 @@ const KG_PER_POUND = 0.45359237;
 // Nobody in a family is a thousand of any unit here, so a comma is always a decimal mark.
 const NUMBER = String.raw`(\d+\.?\d*|\.\d+)`;
 const AMOUNT = new RegExp(`^${NUMBER} ?([a-z"]*)\\.?$`);
-const FEET_AND_INCHES = new RegExp(`^(\\d) ?(?:'|ft|feet|foot) ?(?:${NUMBER} ?(?:"|''|in|inches)?)?$`);
+const FEET_AND_INCHES = new RegExp(
+  `^(\\d) ?(?:'|ft|feet|foot)\\.? ?(?:${NUMBER} ?(?:"|''|in|inches)?\\.?)?$`,
+);
 
 const HEIGHT_UNITS: [RegExp, number][] = [
   [/^(cms?|centimet(re|er)s?)?$/, 1],

@@ -12,7 +12,8 @@ export function readCountry(country: string): CountryCode {
 export function readPhone(typed: string, country: string, field = "phone"): string {
   const number = parsePhoneNumberFromString(
     plainCharacters(typed)
-      .replace(/^tel:\s*/i, "")
+      .replace(/\s+/g, " ")
+      .replace(/^tel: ?/i, "")
       .replace(/^\(\+/, "+("),
     {
       defaultCountry: readCountry(country),

@@ -14,7 +14,7 @@ export interface Site {
   clock: Pick<Clock, "now">;
 }
 
-interface RawInput {
+export interface RawInput {
   params?: Record<string, string>;
   query?: object;
   body?: unknown;
@@ -27,7 +27,6 @@ export interface ApiClient {
   token?: string;
   /** The response as it came, whatever its status. */
   fetch(name: RouteName, input?: RawInput): Promise<Response>;
-  /** The answer. A refusal is thrown as an `ApiError`. */
   call<Name extends RouteName>(name: Name, input?: RouteInput<Name>): Promise<RouteAnswer<Name>>;
   download<Name extends RouteName>(name: Name, input?: RouteInput<Name>): Promise<Buffer>;
   /** Gives the file's key. */
@@ -36,8 +35,17 @@ export interface ApiClient {
   save<Kind extends RecordKind>(kind: Kind, fields: Fields<Kind> & { id?: string }): Promise<RecordOf<Kind>>;
 }
 
-async function accepted(response: Response): Promise<Response> {
-  if (response.ok) return response;
+export function uploadForm(content: Uint8Array, filename = "upload"): FormData {
+  const form = new FormData();
+  form.append("file", new Blob([content as Uint8Array<ArrayBuffer>]), filename);
+  return form;
+}
+
+/** A response's JSON, or its file, or nothing. A refusal is thrown as an `ApiError`. */
+export async function readAnswer<Answer>(response: Response): Promise<Answer> {
+  if (response.status === 204) return undefined as Answer;
+  if (response.headers.has("content-disposition")) return Buffer.from(await response.arrayBuffer()) as Answer;
+  if (response.ok) return response.json();
   const { code, ...details } = errorBodySchema.parse(await response.json()).error;
   throw new ApiError(code, {
     ...details,
@@ -60,25 +68,19 @@ export function createApiClient({ url, clock }: Omit<Site, "inbox">, token?: str
     });
   }
 
-  async function call(name: RouteName, input?: object) {
-    const response = await accepted(await send(name, input));
-    return response.status === 204 ? undefined : response.json();
-  }
+  const call = <Answer>(name: RouteName, input?: object) => send(name, input).then(readAnswer<Answer>);
 
   return {
     token,
     fetch: send,
     call,
-    download: async (name, input) =>
-      Buffer.from(await (await accepted(await send(name, input as RawInput))).arrayBuffer()),
-    async upload(content, filename = "upload") {
-      const body = new FormData();
-      body.append("file", new Blob([content as Uint8Array<ArrayBuffer>]), filename);
-      return (await call("files.upload", { body })).fileKey;
-    },
+    download: call,
+    upload: async (content, filename) =>
+      (await call<RouteAnswer<"files.upload">>("files.upload", { body: uploadForm(content, filename) }))
+        .fileKey,
     async save(kind, { id = randomUUID(), ...fields }) {
       const body = { ...fields, updatedAt: toInstant(clock.now()) };
-      return (await call(`${kind}.put`, { params: { id }, body })).record;
+      return (await call<{ record: RecordOf<typeof kind> }>(`${kind}.put`, { params: { id }, body })).record;
     },
   };
 }

@@ -24,11 +24,11 @@ export async function buildApp(context: Context, webDir?: string): Promise<Fasti
     frameworkErrors: sendRefusal,
   });
 
-  // Clients often name JSON as the type of a request that has no body.
-  const parseJson = app.getDefaultJsonParser("error", "error");
-  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body: string, done) =>
-    body ? void parseJson(request, body, done) : done(null),
-  );
+  // Clients often name a type for a request that has no body, which Fastify would refuse.
+  app.addHook("onRequest", ({ raw: { headers } }, _reply, done) => {
+    if (!Number(headers["content-length"]) && !headers["transfer-encoding"]) delete headers["content-type"];
+    done();
+  });
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler((request, reply) => {
     if (webDir && isPageRequest(request)) return reply.sendFile("index.html");

@@ -25,6 +25,8 @@ export interface Transports {
 
 /** Everything with an effect. The server is a function of this. */
 export interface Context extends Basics, Transports {
+  /** Connections for alerts and the outbox alone, so that no other traffic can keep one waiting. */
+  alertPool: Pool;
   outbox: Outbox;
   notices: Routine;
 }

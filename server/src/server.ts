@@ -62,23 +62,22 @@ export async function createServer({ config, clock, webDir, logStream }: ServerO
     throw error;
   });
 
+  const alertPool = createPool(config.DATABASE_URL, Math.ceil(config.DATABASE_CONNECTIONS / 2));
   const mailer = createMailer(basics);
-  const texter = createTexter(basics, (receipt) => acceptReceipt(pool, receipt, clock.now()));
+  const texter = createTexter(basics, (receipt) => acceptReceipt(alertPool, receipt, clock.now()));
   const sending = { ...basics, mailer, texter };
-  const context = { ...sending, outbox: startOutbox(sending), notices: startNotices(sending) };
+  const outbox = startOutbox({ ...sending, pool: alertPool });
+  const context = { ...sending, alertPool, outbox, notices: startNotices(sending) };
   const housekeeping = startHousekeeping(basics);
   const app = await buildApp(context, webDir);
 
   async function close() {
-    await waitAtMost(clock, SHUTDOWN_WAIT_MS, app.close());
+    const stage = (...work: Promise<unknown>[]) => waitAtMost(clock, SHUTDOWN_WAIT_MS, Promise.all(work));
+    await stage(app.close());
     app.server.closeAllConnections();
-    const routines = [context.outbox, context.notices, housekeeping];
-    await waitAtMost(clock, SHUTDOWN_WAIT_MS, Promise.all(routines.map((routine) => routine.stop())));
-    await waitAtMost(
-      clock,
-      SHUTDOWN_WAIT_MS,
-      Promise.all([mailer.close(), texter.close()]).then(() => pool.end()),
-    );
+    await stage(outbox.stop(), context.notices.stop(), housekeeping.stop());
+    await stage(mailer.close(), texter.close());
+    await stage(pool.end(), alertPool.end());
   }
 
   return { app, context, housekeeping, close };

@@ -6,6 +6,8 @@ import { type Clock, SECOND_MS } from "@domain/clock";
 import { startRoutine } from "../lib/timing";
 
 const KEEP_ALIVE_MS = 30 * SECOND_MS;
+/** Mail servers slow down or drop a client that chatters and sends nothing, so the line is then replaced. */
+const MAX_KEEP_ALIVES = 8;
 const STEP_TIMEOUT_MS = 15 * SECOND_MS;
 
 export interface SmtpSettings extends SMTPConnectionOptions {
@@ -28,7 +30,8 @@ export function openSmtpLines(
   onError: (error: unknown) => void,
 ): SmtpLines {
   const open = new Set<SMTPConnection>();
-  const idle = new Set<SMTPConnection>();
+  /** Each with the number of keep-alives since its last message. */
+  const idle = new Map<SMTPConnection, number>();
   let closed = false;
 
   /** One exchange on a line. A line that fails or falls silent is closed. */
@@ -60,32 +63,46 @@ export function openSmtpLines(
     return line;
   }
 
-  function release(line: SMTPConnection) {
+  function release(line: SMTPConnection, keepAlives = 0) {
     if (closed || idle.size >= count) line.close();
-    else if (open.has(line)) idle.add(line);
+    else if (open.has(line)) idle.set(line, keepAlives);
   }
 
-  async function use(line: SMTPConnection, begin: Parameters<typeof step>[1]) {
+  const addLine = () => connect().then((line) => release(line));
+
+  async function keepAlive(line: SMTPConnection) {
+    const keepAlives = idle.get(line);
+    if (keepAlives === undefined) return;
     idle.delete(line);
-    await step(line, begin);
-    release(line);
+    if (keepAlives < MAX_KEEP_ALIVES) {
+      await step(line, (done) => line.reset(done));
+      release(line, keepAlives + 1);
+    } else {
+      line.close();
+      await addLine();
+    }
   }
 
   async function keepWarm() {
-    // One at a time, so that an alert finds the others ready. A line that fails is replaced below.
-    for (const line of [...idle]) {
-      if (idle.has(line)) await Promise.allSettled([use(line, (done) => line.reset(done))]);
+    try {
+      // One at a time, so that an alert finds the others ready.
+      for (const line of [...idle.keys()]) await keepAlive(line);
+    } catch {
+      // What broke one line without a word, such as a firewall, has most likely broken them all.
+      for (const line of idle.keys()) line.close();
     }
-    if (!closed) await Promise.all(Array.from({ length: count - open.size }, () => connect().then(release)));
+    if (!closed) await Promise.all(Array.from({ length: count - open.size }, addLine));
   }
 
   const routine = startRoutine(clock, KEEP_ALIVE_MS, keepWarm, (error) => closed || onError(error));
 
   return {
     async send(envelope, message) {
-      const [warm] = idle;
+      const [warm] = idle.keys();
       const line = warm ?? (await connect());
-      await use(line, (done) => line.send(envelope, message, done));
+      idle.delete(line);
+      await step(line, (done) => line.send(envelope, message, done));
+      release(line);
     },
     close() {
       closed = true;

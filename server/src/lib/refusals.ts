@@ -2,6 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { DatabaseError } from "pg";
 import { ApiError } from "@domain/errors";
 import { DatabaseUnavailable } from "../db";
+import { BrokenSeal } from "./sealing";
 
 const FOREIGN_KEY_VIOLATION = "23503";
 
@@ -9,6 +10,9 @@ function toRefusal(error: Error & Partial<FastifyError>): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof DatabaseUnavailable || "syscall" in error) {
     return new ApiError("UNAVAILABLE", { message: "Kinflare is having trouble. Try again in a moment." });
+  }
+  if (error instanceof BrokenSeal) {
+    return new ApiError("UNAVAILABLE", { message: "The stored copy is damaged, and cannot be opened." });
   }
   if (error instanceof DatabaseError) {
     if (error.constraint?.startsWith("member_limit")) return new ApiError("LIMIT_REACHED");

@@ -6,6 +6,9 @@ const SEGMENT_BYTES = 64 * 1024;
 
 export type Chunks = AsyncIterable<Buffer> | Iterable<Buffer>;
 
+/** The bytes were changed or moved, or the key is another. */
+export class BrokenSeal extends Error {}
+
 /** AES-256-GCM. `place` names where the value belongs: moved to another row or file, it will not open. */
 export function seal(key: Buffer, place: string, plain: Buffer): Buffer {
   const nonce = randomBytes(NONCE_BYTES);
@@ -14,13 +17,17 @@ export function seal(key: Buffer, place: string, plain: Buffer): Buffer {
 }
 
 export function unseal(key: Buffer, place: string, sealed: Buffer): Buffer {
-  const nonce = sealed.subarray(0, NONCE_BYTES);
-  const decipher = createDecipheriv("aes-256-gcm", key, nonce, { authTagLength: TAG_BYTES })
-    .setAAD(Buffer.from(place))
-    .setAuthTag(sealed.subarray(-TAG_BYTES));
-  const plain = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
-  decipher.final();
-  return plain;
+  try {
+    const nonce = sealed.subarray(0, NONCE_BYTES);
+    const decipher = createDecipheriv("aes-256-gcm", key, nonce, { authTagLength: TAG_BYTES })
+      .setAAD(Buffer.from(place))
+      .setAuthTag(sealed.subarray(-TAG_BYTES));
+    const plain = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
+    decipher.final();
+    return plain;
+  } catch (cause) {
+    throw new BrokenSeal("A sealed value does not open", { cause });
+  }
 }
 
 /** Converts a stream in segments of `size` bytes, each named by its number and by whether it is the last. */

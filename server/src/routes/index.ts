@@ -17,13 +17,13 @@ import { pinHandlers } from "./pin";
 import { recordHandlers } from "./records";
 import { sessionHandlers } from "./sessions";
 
-function createHandlers(context: Context): Handlers {
+function createHandlers(context: Context, alertContext: Context): Handlers {
   return {
     health: () => ping(context.pool).then(() => ({ status: "ok" })),
     ...authHandlers(context),
     ...sessionHandlers(context),
     ...pinHandlers(context),
-    ...alertHandlers(context),
+    ...alertHandlers(alertContext),
     ...familyHandlers(context),
     ...recordHandlers(context, "members"),
     ...recordHandlers(context, "healthItems"),
@@ -48,11 +48,13 @@ function sendDownload(reply: FastifyReply, { name, mime, sizeBytes, content }: D
 
 /** Registers the whole route table: guard, then validation, then the route's handler. */
 export function registerApi(app: FastifyInstance, context: Context): void {
-  const handlers = createHandlers(context);
+  const alertContext = { ...context, pool: context.alertPool };
+  const handlers = createHandlers(context, alertContext);
   app.decorateRequest("caller", null);
 
   for (const [name, route] of Object.entries(ROUTES) as [RouteName, Route][]) {
     const handle = handlers[name] as (incoming: object) => Promise<unknown>;
+    const guardContext = name.startsWith("alerts.") ? alertContext : context;
     app.route({
       method: route.method,
       url: API_PREFIX + route.path,
@@ -60,7 +62,7 @@ export function registerApi(app: FastifyInstance, context: Context): void {
       // Before the body is read, so that a stranger's upload costs nothing.
       async onRequest(request, reply) {
         reply.header("cache-control", "no-store");
-        request.setDecorator("caller", await admit(context, request, route));
+        request.setDecorator("caller", await admit(guardContext, request, route));
       },
       async handler(request, reply) {
         const answer = await handle({

@@ -5,7 +5,7 @@ import { RESET_WINDOW_MS } from "@domain/pin";
 import type { ParsedInput, RouteAnswer } from "@domain/routes";
 import type { Context } from "../context";
 import { type Db, transaction } from "../db";
-import { type AccountRow, lockAccount, type PinState, savePin } from "../queries/accounts";
+import { type AccountRow, lockAccount, type PinState, saveDeleteRequest, savePin } from "../queries/accounts";
 import { endAssistantAccess } from "../queries/calls";
 import { queueNotice } from "../queries/notices";
 import { clearTallies } from "../queries/pinTries";
@@ -101,6 +101,7 @@ export async function resetPin(context: Context, holder: Holder, pin: string): P
   return unlocked;
 }
 
+/** Also ends what a thief may have set going: their sessions, a call to the assistant, a deletion. */
 export async function undoReset(context: Context, holder: Holder, pin: string): Promise<Unlocked> {
   const now = context.clock.now();
   const hash = heldUntil(holder.account, now) && holder.account.pinHashBeforeReset;
@@ -110,6 +111,7 @@ export async function undoReset(context: Context, holder: Holder, pin: string): 
   const unlocked = await withPin(context, holder, { pin, against }, async (db, account) => {
     await deleteOtherSessions(db, holder);
     await endAssistantAccess(db, account.id);
+    await saveDeleteRequest(db, account.id, null);
     await clearTallies(db, { accountId: account.id, name: "" });
     await queueNotice(db, account, "resetUndone", now);
     return replacePin(db, holder, { pinHash: hash, pinHashBeforeReset: null, pinResetAt: null }, now);

@@ -16,7 +16,15 @@ import {
   summariseDocument,
   summarisePassword,
 } from "@domain/recordRules";
-import type { EditOf, FieldsOf, PasswordEntry, RecordKind, RecordOf, SummaryOf } from "@domain/records";
+import type {
+  EditOf,
+  FieldsOf,
+  LockerDocument,
+  PasswordEntry,
+  RecordKind,
+  RecordOf,
+  SummaryOf,
+} from "@domain/records";
 import type { Basics } from "../context";
 import { seal, unseal } from "../lib/sealing";
 import type { AccountRow } from "../queries/accounts";
@@ -54,16 +62,38 @@ interface KindRules<Kind extends RecordKind> {
   /** The part of reading an edit that needs the account. */
   readEdit?(edit: EditOf<Kind>, vault: Vault): EditOf<Kind>;
   toRow(record: Complete<Kind>, saving: Saving<Kind>): RowOf<Kind>;
-  /** The only way from a row to a record, so no route can pass by the hold. */
+  /** These two are the only ways out of a row, so no route can pass by the hold. */
   toRecord(row: RowOf<Kind>, vault: Vault): RecordOf<Kind>;
-  summarise(record: RecordOf<Kind>): SummaryOf<Kind>;
+  toSummary(row: RowOf<Kind>, vault: Vault): SummaryOf<Kind>;
 }
 
 const sealText = ({ key }: Vault, place: string, text: string) =>
   seal(key, place, Buffer.from(text)).toString("base64");
 const unsealText = ({ key }: Vault, place: string, sealed: string) =>
   unseal(key, place, Buffer.from(sealed, "base64")).toString();
-const same = <Value>(value: Value) => value;
+const same = <Value>(value: Value): Value => value;
+
+function openDocument(
+  { sealedNumber, sealedNotes, ...row }: RowOf<"documents">,
+  vault: Vault,
+  { withNumber = true } = {},
+): LockerDocument {
+  const open = (field: string, sealed: string | null) =>
+    sealed && unsealText(vault, `document ${row.id} ${field}`, sealed);
+  const document = {
+    ...row,
+    hasNumber: sealedNumber !== null,
+    number: withNumber ? open("number", sealedNumber) : null,
+    notes: open("notes", sealedNotes),
+    held: false,
+  };
+  return isPaymentCard(row) && holdCovers(vault.account, row, vault.now) ? closeDocument(document) : document;
+}
+
+function openPassword({ sealedFields, createdAt, ...row }: RowOf<"passwords">, vault: Vault): PasswordEntry {
+  if (holdCovers(vault.account, { createdAt }, vault.now)) return closePassword(row);
+  return { ...row, ...JSON.parse(unsealText(vault, `password ${row.id}`, sealedFields)), held: false };
+}
 
 export const KINDS: { [Kind in RecordKind]: KindRules<Kind> } = {
   members: {
@@ -75,14 +105,14 @@ export const KINDS: { [Kind in RecordKind]: KindRules<Kind> } = {
       return member;
     },
     toRecord: same,
-    summarise: same,
+    toSummary: same,
   },
 
   healthItems: {
     limit: { max: MAX_HEALTH_ITEMS_PER_MEMBER, per: "member" },
     toRow: same,
     toRecord: same,
-    summarise: same,
+    toSummary: same,
   },
 
   contacts: {
@@ -90,7 +120,7 @@ export const KINDS: { [Kind in RecordKind]: KindRules<Kind> } = {
     readEdit: (contact, { account }) => withReadPhone(contact, account.country),
     toRow: same,
     toRecord: same,
-    summarise: same,
+    toSummary: same,
   },
 
   documents: {
@@ -104,19 +134,8 @@ export const KINDS: { [Kind in RecordKind]: KindRules<Kind> } = {
       sealedNumber: number && sealText(vault, `document ${document.id} number`, number),
       sealedNotes: notes && sealText(vault, `document ${document.id} notes`, notes),
     }),
-    toRecord({ sealedNumber, sealedNotes, ...row }, vault) {
-      const document = {
-        ...row,
-        hasNumber: sealedNumber !== null,
-        number: sealedNumber && unsealText(vault, `document ${row.id} number`, sealedNumber),
-        notes: sealedNotes && unsealText(vault, `document ${row.id} notes`, sealedNotes),
-        held: false,
-      };
-      return isPaymentCard(row) && holdCovers(vault.account, row, vault.now)
-        ? closeDocument(document)
-        : document;
-    },
-    summarise: summariseDocument,
+    toRecord: openDocument,
+    toSummary: (row, vault) => summariseDocument(openDocument(row, vault, { withNumber: false })),
   },
 
   passwords: {
@@ -129,10 +148,7 @@ export const KINDS: { [Kind in RecordKind]: KindRules<Kind> } = {
       createdAt: before?.createdAt ?? toInstant(vault.now),
       sealedFields: sealText(vault, `password ${id}`, JSON.stringify(fields)),
     }),
-    toRecord({ sealedFields, createdAt, ...row }, vault): PasswordEntry {
-      if (holdCovers(vault.account, { createdAt }, vault.now)) return closePassword(row);
-      return { ...row, ...JSON.parse(unsealText(vault, `password ${row.id}`, sealedFields)), held: false };
-    },
-    summarise: summarisePassword,
+    toRecord: openPassword,
+    toSummary: (row, vault) => summarisePassword(openPassword(row, vault)),
   },
 };

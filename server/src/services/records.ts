@@ -34,7 +34,7 @@ export function summariseRows<Kind extends RecordKind>(
   kind: Kind,
   rows: RowOf<Kind>[],
 ): SummaryOf<Kind>[] {
-  return rows.map((row) => KINDS[kind].summarise(KINDS[kind].toRecord(row, vault)));
+  return rows.map((row) => KINDS[kind].toSummary(row, vault));
 }
 
 /** In full, secrets included. Held ones come closed. */

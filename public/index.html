@@ -30,6 +30,13 @@
         outline: 3px solid #1f2230;
         outline-offset: 2px;
       }
+      :is(input, textarea):focus-visible {
+        outline-width: 2px;
+        outline-offset: -1px;
+      }
+      [role="dialog"]:focus-visible {
+        outline: none;
+      }
       noscript p {
         margin: 32px 20px;
         font:

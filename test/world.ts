@@ -1,6 +1,7 @@
 import { PRESET_MESSAGES } from "@domain/alertText";
 import type { ApiError } from "@domain/errors";
 import { withStatus } from "@domain/membership";
+import type { Conflict } from "@/services/family/conflicts";
 import { type App, createApp, type Holder } from "@/state/createApp";
 import { createMemoryBackend, type MemoryBackend } from "./backend/memoryBackend";
 import { createNetwork } from "./backend/network";
@@ -12,6 +13,8 @@ export const EMAIL = "ada@example.org";
 export const PIN = "0482";
 export const WRONG_PIN = "9051";
 export const SAM_PHONE = "+12025550187";
+
+const addedTo = <Item>(before: Item[], after: Item[]) => after.filter((item) => !before.includes(item));
 
 /** The app on one device. Each action resolves when the app has nothing left to do at this moment. */
 function install(flavour: "phone" | "browser", clock: ManualClock, backend: MemoryBackend) {
@@ -27,8 +30,9 @@ function install(flavour: "phone" | "browser", clock: ManualClock, backend: Memo
     device,
     network,
     app: undefined as unknown as App,
-    /** Every toast so far, across restarts. */
+    /** Every toast and conflict so far, across restarts. */
     toasts: [] as string[],
+    conflicts: [] as Conflict[],
     get holder() {
       return user.app.auth.store.getState().holder as Holder;
     },
@@ -47,9 +51,15 @@ function install(flavour: "phone" | "browser", clock: ManualClock, backend: Memo
 
     /** Also a restart, or a reload. */
     launch() {
-      user.app = createApp({ ...device.boot(), http: network.http });
+      const { isRunning, ...adapters } = device.boot();
+      user.app = createApp({ ...adapters, http: network.connect(isRunning) });
       user.app.toasts.store.subscribe(({ shown }, before) =>
-        user.toasts.push(...shown.filter((toast) => !before.shown.includes(toast)).map(({ text }) => text)),
+        user.toasts.push(...addedTo(before.shown, shown).map(({ text }) => text)),
+      );
+      user.app.auth.store.subscribe(({ holder }) =>
+        holder?.family.conflicts.store.subscribe(({ untold }, before) =>
+          user.conflicts.push(...addedTo(before.untold, untold)),
+        ),
       );
       return settled();
     },

@@ -1,11 +1,13 @@
 import type { Client, SignedIn } from "@domain/account";
 import { alertText } from "@domain/alertText";
 import { ApiError } from "@domain/errors";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import type { Adapters } from "./adapters";
 import { contentOf, isWaiting } from "./alerts/alertQueue";
 import { createBackend } from "./api/backend";
 import { type Connection, createConnection } from "./api/connection";
+import { createRetryLoop } from "./api/retry";
 import { inBackground } from "./background";
 import type { HolderServices } from "./holder";
 import { DEVICE_KEYS } from "./storage/storedValues";
@@ -22,7 +24,7 @@ export interface AuthState<Holder> {
   holder: Holder | null;
   hasPin: boolean;
   /** Set when the server ended the session, with the text of an alert that this left unsent. */
-  revoked: { unsentAlert: string | null } | null;
+  revoked: { hasUnsent: boolean; unsentAlert: string | null } | null;
 }
 
 /** Who is signed in on this device. */
@@ -54,8 +56,7 @@ export function createAuth<Holder extends HolderServices>(
   }));
 
   // Opening and erasing both touch the same storage, so each waits for the one before.
-  let lastStep: Promise<unknown> = Promise.resolve();
-  const inOrder = (step: () => Promise<void>): Promise<void> => (lastStep = lastStep.then(step, step));
+  const inOrder = pLimit(1);
 
   async function end(keepUnsent: boolean, revoked: AuthState<Holder>["revoked"] = null) {
     const { holder } = store.getState();
@@ -63,12 +64,19 @@ export function createAuth<Holder extends HolderServices>(
     store.setState({ holder: null, hasPin: false, revoked });
     // The token goes last: should the app be closed midway, its next contact finishes the erasing.
     await holder?.close({ keepUnsent });
-    await Promise.all([tokens.remove(DEVICE_KEYS.token), secrets.remove(DEVICE_KEYS.accountId)]);
+    await secrets.remove(DEVICE_KEYS.accountId);
+    await tokens.remove(DEVICE_KEYS.token);
   }
 
-  function endRevoked() {
-    const waiting = store.getState().holder?.alerts.store.getState().outgoing.findLast(isWaiting);
-    return end(true, { unsentAlert: waiting ? alertText(null, contentOf(waiting, clock.now())) : null });
+  async function endRevoked() {
+    const { holder } = store.getState();
+    // A new sign-in has got in first.
+    if (holder?.connection.token()) return;
+    const waiting = holder?.alerts.store.getState().outgoing.findLast(isWaiting);
+    await end(true, {
+      hasUnsent: holder?.hasUnsent() ?? false,
+      unsentAlert: waiting ? alertText(null, contentOf(waiting, clock.now())) : null,
+    });
   }
 
   const connect = (token: string) =>
@@ -93,7 +101,7 @@ export function createAuth<Holder extends HolderServices>(
       tokens.get(DEVICE_KEYS.token),
       secrets.get(DEVICE_KEYS.accountId),
     ]);
-    if (!token) return;
+    if (!token || store.getState().holder) return;
     const connection = connect(token);
     if (accountId) return begin(connection, accountId, true);
     // A reloaded tab has nothing but its token.
@@ -101,8 +109,10 @@ export function createAuth<Holder extends HolderServices>(
     await begin(connection, facts.accountId, facts.pinVersion > 0);
   }
 
-  // Whatever goes wrong here, signing in again mends it.
-  inBackground(inOrder(restore).finally(() => store.setState({ ready: true })));
+  // Until this works, the app offers a new sign-in.
+  void createRetryLoop(clock, () => inOrder(restore))
+    .run()
+    .then(() => store.setState({ ready: true }));
 
   return {
     store,
@@ -117,7 +127,7 @@ export function createAuth<Holder extends HolderServices>(
         const { holder } = store.getState();
         if (!holder) return begin(connect(token), accountId, hasPin);
         holder.connection.signOut(token);
-        await holder.lock.deferToServer();
+        holder.lock.deferToServer();
         inBackground(holder.session.refresh());
       });
     },

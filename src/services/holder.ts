@@ -9,17 +9,10 @@ import { type AssistantCodes, createAssistantCodes } from "./assistantCode";
 import type { Billing } from "./billing";
 import { type FamilyService, openFamily } from "./family/family";
 import { createPreviews, type Previews } from "./family/previews";
-import type { Conflict } from "./family/sync";
 import { type AutoLock, startAutoLock } from "./lock/autoLock";
 import { type Lock, openLock } from "./lock/lock";
 import { openSessionFacts, type SessionFactsService } from "./lock/sessionFacts";
 import { openVault, type Vault } from "./storage/vault";
-
-/** What the services need the parent to be told. */
-export interface Notices {
-  conflict(conflict: Conflict): void;
-  cancelledTooLate(): void;
-}
 
 /** The services of one signed-in account. They are built at sign-in and dropped whole at sign-out. */
 export interface HolderServices {
@@ -47,7 +40,7 @@ export async function openHolder(
   adapters: Adapters,
   connection: Connection,
   accountId: string,
-  notices: Notices,
+  onCancelledTooLate: () => void,
 ): Promise<HolderServices> {
   const { clock, device } = adapters;
   const vault = await openVault(device, accountId);
@@ -57,14 +50,7 @@ export async function openHolder(
   const autoLock = await startAutoLock(adapters, vault, () => isLocked() || lock.lock());
   const backend = createBackend(adapters, lock.authorize);
 
-  const family = await openFamily({
-    clock,
-    device,
-    backend,
-    vault,
-    serverNow: session.serverNow,
-    onConflict: notices.conflict,
-  });
+  const family = await openFamily({ clock, device, backend, vault, serverNow: session.serverNow });
   const previews = createPreviews(family.files, device.plainCopies);
   const assistantCode = createAssistantCodes(backend, session.serverNow);
   const location = createLocation(clock, device.locator);
@@ -72,14 +58,17 @@ export async function openHolder(
   const alerts = await openAlertQueue({
     ...{ clock, device, vault, location, family },
     backend: connection.backend,
+    unlockedBackend: backend,
     onAccepted(alert, cancelled) {
       sentAlerts.note(alert);
-      if (cancelled) notices.cancelledTooLate();
+      if (cancelled) onCancelledTooLate();
     },
   });
 
   const hasUnsent = () =>
-    family.queue.unsent().length > 0 || alerts.store.getState().outgoing.some(isWaiting);
+    vault.unreadable.size > 0 ||
+    family.queue.unsent().length > 0 ||
+    alerts.store.getState().outgoing.some(isWaiting);
 
   // It repeats until the server answers, and so also finds out when an outage is over.
   const sessionCheck = createRetryLoop(clock, session.refresh);
@@ -122,7 +111,7 @@ export async function openHolder(
 
     close({ keepUnsent }) {
       subscriptions.forEach((cancel) => cancel());
-      [sessionCheck, autoLock, family, alerts].forEach((service) => service.stop());
+      [sessionCheck, lock, autoLock, family, alerts].forEach((service) => service.stop());
       dropPrivateData();
       return vault.erase(keepUnsent && hasUnsent() ? family.queue.unsentFiles() : null);
     },

@@ -1,4 +1,4 @@
-import type { Conflict } from "@/services/family/sync";
+import type { Conflict } from "@/services/family/conflicts";
 
 export function conflictText({ outcome, names }: Conflict): string {
   const [first, ...others] = names;

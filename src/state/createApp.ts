@@ -7,7 +7,7 @@ import { createSecretClipboard, type SecretClipboard } from "@/services/clipboar
 import { type HolderServices, openHolder } from "@/services/holder";
 import { createStaffAuth, type StaffAuth } from "@/services/staffAuth";
 import type { Watchable } from "@/services/store";
-import { conflictText } from "./conflictText";
+import { showConflicts } from "./conflictToasts";
 import { createDialogs, type Dialogs } from "./dialogs";
 import { type Drafts, openDrafts } from "./drafts";
 import { createToasts, type Toasts } from "./toasts";
@@ -45,13 +45,19 @@ export function createApp(adapters: Adapters): App {
   }
 
   const auth = createAuth<Holder>(adapters, async (connection, accountId) => {
-    const services = await openHolder(adapters, connection, accountId, {
-      conflict: (conflict) => toasts.problem(conflictText(conflict)),
-      cancelledTooLate: () =>
-        toasts.problem("That alert had already gone out. Tell your contacts if you are safe."),
-    });
+    const services = await openHolder(adapters, connection, accountId, () =>
+      toasts.problem("That alert had already gone out. Tell your contacts if you are safe."),
+    );
     services.lock.store.subscribe(({ locked }, before) => locked && !before.locked && clearOverlays());
-    return { ...services, drafts: await openDrafts(device, services.vault) };
+    const stopShowing = showConflicts(services, { clock, toasts, presence });
+    return {
+      ...services,
+      drafts: await openDrafts(device, services.vault),
+      close(options) {
+        stopShowing();
+        return services.close(options);
+      },
+    };
   });
 
   auth.store.subscribe(({ holder }, before) => {
@@ -61,10 +67,9 @@ export function createApp(adapters: Adapters): App {
   });
 
   device.tab?.guardClose(() => {
-    const { holder } = auth.store.getState();
-    return (
-      holder !== null && (holder.hasUnsent() || Object.values(holder.drafts.store.getState()).some(Boolean))
-    );
+    const { holder, revoked } = auth.store.getState();
+    if (!holder) return revoked?.hasUnsent ?? false;
+    return holder.hasUnsent() || Object.values(holder.drafts.store.getState()).some(Boolean);
   });
 
   return {

@@ -74,15 +74,11 @@ export async function openDrafts(device: Device, vault: Vault): Promise<Drafts> 
           mime,
           base64: fromByteArray(bytes),
         }));
-        await vault.write("interruptedForm", {
-          address,
-          field,
-          files,
-          initial: { ...draft.initial },
-          values: { ...draft.values },
-        });
+        const form = { address, field, files, initial: { ...draft.initial }, values: { ...draft.values } };
+        // Only a precaution, so the camera opens even if this cannot be stored.
+        await Promise.allSettled([vault.write("interruptedForm", form)]);
       }
-      const picked = await pick().finally(() => vault.write("interruptedForm", null));
+      const picked = await pick().finally(() => inBackground(vault.write("interruptedForm", null)));
       if (typeof picked === "object") addFile(address, draft, field, picked);
       return picked;
     },

@@ -18,7 +18,7 @@ import { createNetwork } from "./network";
 const SERVERS = {
   async "the in-memory backend"(clock) {
     const backend = createMemoryBackend(clock);
-    return { http: createNetwork(backend).http, watchCode: (to) => async () => backend.lastCode(to) };
+    return { http: createNetwork(backend).connect(), watchCode: (to) => async () => backend.lastCode(to) };
   },
   async "the real server"(clock) {
     const { url, inbox, close } = await startThrowawayStack({ clock });

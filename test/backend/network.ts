@@ -67,21 +67,23 @@ export function createNetwork(backend: MemoryBackend) {
     }
   }
 
-  const http = create({
-    baseURL: "https://kinflare.test",
-    async adapter(config) {
-      const { data = "", ...reply } = await new Promise<Reply>((resolve, reject) => {
-        config.signal?.addEventListener?.("abort", () => reject(new CanceledError()));
-        carry(readRequest(config)).then(resolve, reject);
-      });
-      const asBytes = config.responseType === "arraybuffer" && typeof data === "string";
-      const body = asBytes ? new TextEncoder().encode(data).buffer : data;
-      return { headers: {}, ...reply, data: body, statusText: "", config };
-    },
-  });
+  /** An app that has been killed sends nothing more. */
+  const connect = (isRunning = () => true) =>
+    create({
+      baseURL: "https://kinflare.test",
+      async adapter(config) {
+        const { data = "", ...reply } = await new Promise<Reply>((resolve, reject) => {
+          config.signal?.addEventListener?.("abort", () => reject(new CanceledError()));
+          if (isRunning()) carry(readRequest(config)).then((reply) => isRunning() && resolve(reply), reject);
+        });
+        const asBytes = config.responseType === "arraybuffer" && typeof data === "string";
+        const body = asBytes ? new TextEncoder().encode(data).buffer : data;
+        return { headers: {}, ...reply, data: body, statusText: "", config };
+      },
+    });
 
   return {
-    http,
+    connect,
     /** Everything that the device has tried to send. */
     requests,
     sent: (name: RouteName) => requests.filter((request) => request.name === name),

@@ -59,15 +59,15 @@ export function createTestDevice(flavour: "phone" | "browser", trueClock: Clock)
     },
 
     /** Kills the running app, or reloads the tab, and gives what the next one is handed. */
-    boot(): { clock: Clock; device: Device } {
+    boot() {
       const { disk } = hardware;
       launch.running = false;
-      launch = { running: true };
+      const own = (launch = { running: true });
       presence = "active";
       disk.writesLeft = Infinity;
       Object.values(signals).forEach(({ listeners }) => listeners.clear());
       if (flavour === "browser") [disk.secrets, disk.cache, disk.files].forEach((shelf) => shelf.clear());
-      return { clock: clockFor(launch), device: deviceFor(launch) };
+      return { clock: clockFor(own), device: deviceFor(own), isRunning: () => own.running };
     },
   };
 

@@ -37,6 +37,8 @@ export interface AlertQueue {
 
 interface Dependencies extends Pick<Adapters, "clock" | "device"> {
   backend: Backend;
+  /** Presents the PIN, which every kind of alert but a call for help needs. */
+  unlockedBackend: Backend;
   vault: Vault;
   location: LocationService;
   family: FamilyService;
@@ -59,10 +61,16 @@ export function hasContactEdits({ queue }: FamilyService): boolean {
     .queue.some(({ kind, action }) => kind === "contacts" || (kind === "members" && action === "delete"));
 }
 
+/** Nobody gets an old call for help once the parent is safe, nor an old "I'm safe" after a new call. */
+function isOutdatedBy({ kind }: NewAlert, earlier: OutgoingAlert): boolean {
+  return kind === "safe" ? earlier.phase === "accepted" : kind === "help" && earlier.kind === "safe";
+}
+
 export async function openAlertQueue({
   clock,
   device,
   backend,
+  unlockedBackend,
   vault,
   location,
   family,
@@ -73,8 +81,10 @@ export async function openAlertQueue({
   );
   const store = createStore(() => ({ outgoing: restored }));
   const all = () => store.getState().outgoing;
-  const find = (id: string) => all().find((alert) => alert.id === id);
+  const findWaiting = (id: string) => all().find((alert) => alert.id === id && isWaiting(alert));
   const loops = new Map<string, RetryLoop>();
+  const cancelledIds = new Set<string>();
+  let timersRun = true;
   let stopped = false;
 
   function keep(outgoing: OutgoingAlert[]) {
@@ -84,11 +94,17 @@ export async function openAlertQueue({
   }
   const update = (id: string, change: Partial<OutgoingAlert>) =>
     keep(all().map((alert) => (alert.id === id ? { ...alert, ...change } : alert)));
+  const updateIfWaiting: typeof update = (id, change) => findWaiting(id) && update(id, change);
+  const drop = (id: string) => keep(all().filter((alert) => alert.id !== id));
+  const noteAccepted = (alert: Alert) => onAccepted(alert, cancelledIds.delete(alert.id));
 
-  function remove(id: string) {
+  /** Starts afresh, so that no hung request holds it up. The server sends nothing twice for one id. */
+  function keepTrying(id: string, work: (id: string) => Promise<void>) {
+    if (stopped) return;
     loops.get(id)?.stop();
-    loops.delete(id);
-    keep(all().filter((alert) => alert.id !== id));
+    const loop = createRetryLoop(clock, () => work(id));
+    loops.set(id, loop);
+    void loop.run();
   }
 
   async function post({ id, kind, channels, contactIds, raisedAt }: OutgoingAlert) {
@@ -96,38 +112,32 @@ export async function openAlertQueue({
       return update(id, { phase: "failed", error: "Kinflare could not be reached for 24 hours." });
     }
     // "I'm safe" must not overtake the call for help that it answers.
-    const earlier = all().slice(
-      0,
-      all().findIndex((other) => other.id === id),
-    );
-    if (kind === "safe" && earlier.some(isWaiting)) throw new ApiError("UNAVAILABLE");
-    if (hasContactEdits(family)) await waitAtMost(clock, CONTACT_SYNC_WAIT_MS, family.refresh());
+    if (kind === "safe" && all().find(isWaiting)?.id !== id) return update(id, { phase: "queued" });
+    if (timersRun && hasContactEdits(family)) await waitAtMost(clock, CONTACT_SYNC_WAIT_MS, family.refresh());
 
     const unsyncedContactIds = hasContactEdits(family)
       ? (contactIds ?? []).filter((contactId) => !family.isSynced(contactId))
       : [];
-    const alert = find(id);
+    const alert = findWaiting(id);
     if (!alert) return;
-    const answer = await backend.call("alerts.send", {
-      body: { id, channels, contactIds, ...contentOf(alert, clock.now()) },
-    });
-    onAccepted(answer, !find(id));
-    if (unsyncedContactIds.length === 0) return remove(id);
+    const body = { id, channels, contactIds, ...contentOf(alert, clock.now()) };
+    noteAccepted(await (kind === "help" ? backend : unlockedBackend).call("alerts.send", { body }));
+    if (unsyncedContactIds.length === 0) return drop(id);
     update(id, { phase: "accepted", unsyncedContactIds, error: null });
     repeatForSyncedContacts();
   }
 
   async function attempt(id: string) {
-    const alert = find(id);
-    if (!alert || !isWaiting(alert)) return;
-    const cancelPatience = clock.after(PATIENCE_MS, () => update(id, { phase: "queued" }));
+    const alert = findWaiting(id);
+    if (!alert) return;
+    const cancelPatience = clock.after(PATIENCE_MS, () => updateIfWaiting(id, { phase: "queued" }));
     try {
       await post(alert);
     } catch (error) {
       // A practice that went out hours later would only frighten people.
       const givesUp = isPermanent(error) || (alert.kind === "practice" && hasCode(error, "RATE_LIMITED"));
       const reason = error instanceof ApiError && !hasCode(error, "UNAVAILABLE") ? error.message : null;
-      update(id, { phase: givesUp ? "failed" : "queued", error: reason });
+      updateIfWaiting(id, { phase: givesUp ? "failed" : "queued", error: reason });
       if (givesUp) return;
       if (alert.kind !== "safe" && !isFresh(alert.fix, clock.now())) void location.search();
       throw error;
@@ -136,22 +146,22 @@ export async function openAlertQueue({
     }
   }
 
-  function sendNow(id: string) {
-    if (stopped || !find(id)) return;
-    if (find(id)?.phase === "locating") update(id, { phase: "sending" });
-    // Each alert has its own loop, so that one hung request delays no other.
-    const loop = loops.get(id) ?? createRetryLoop(clock, () => attempt(id));
-    loops.set(id, loop);
-    void loop.run();
+  /** Its request may have arrived although no answer did. */
+  async function askAboutCancelled(id: string) {
+    await backend.call("alerts.get", { params: { id } }).then(noteAccepted, (error: unknown) => {
+      if (!isPermanent(error)) throw error;
+    });
   }
 
-  const sendEach = (phase: OutgoingAlert["phase"]) =>
-    all().forEach((alert) => alert.phase === phase && sendNow(alert.id));
+  function sendNow(id: string) {
+    if (findWaiting(id)?.phase === "locating") update(id, { phase: "sending" });
+    if (findWaiting(id)) keepTrying(id, attempt);
+  }
 
   function repeatForSyncedContacts() {
     for (const { id, phase, raisedAt, unsyncedContactIds } of all()) {
       if (phase !== "accepted") continue;
-      if (clock.now() - raisedAt >= ALERT_RETRY_PERIOD_MS) remove(id);
+      if (clock.now() - raisedAt >= ALERT_RETRY_PERIOD_MS) drop(id);
       else if (unsyncedContactIds.some(family.isSynced)) {
         update(id, { phase: "sending" });
         sendNow(id);
@@ -164,27 +174,48 @@ export async function openAlertQueue({
     location.store.subscribe(({ fix }, before) => {
       if (fix === before.fix) return;
       for (const alert of all().filter(isWaiting)) {
-        if (alert.kind !== "safe") update(alert.id, { fix: newerFix(alert.fix, fix) });
+        if (alert.kind !== "safe") update(alert.id, { fix: newerFix(alert.fix, fix, clock.now()) });
       }
     }),
-    // Timers stop in the background, so an alert that waited there for its fix might never leave.
-    device.lifecycle.onPresence((presence) => presence === "background" && sendEach("locating")),
+    store.subscribe(({ outgoing }, before) => {
+      const first = outgoing.find(isWaiting);
+      if (
+        first?.kind === "safe" &&
+        first.phase === "queued" &&
+        before.outgoing.find(isWaiting)?.id !== first.id
+      )
+        sendNow(first.id);
+    }),
+    // Timers stop in the background, so an alert that waited there for anything might never leave.
+    device.lifecycle.onPresence((presence) => {
+      timersRun = presence !== "background";
+      if (!timersRun) all().forEach(({ id }) => sendNow(id));
+    }),
   ];
 
   return {
     store,
     sendNow,
-    remove,
-    retryAll: () => sendEach("queued"),
+
+    retryAll() {
+      all().forEach(({ id, phase }) => (phase === "sending" || phase === "queued") && sendNow(id));
+      repeatForSyncedContacts();
+    },
+
+    remove(id) {
+      const mayHaveLeft = findWaiting(id) && loops.has(id);
+      drop(id);
+      if (!mayHaveLeft) return;
+      cancelledIds.add(id);
+      keepTrying(id, askAboutCancelled);
+    },
 
     raise(request, options) {
       const id = newId(device.crypto);
       const wantsFix = request.kind !== "safe";
       const fix = wantsFix ? location.store.getState().fix : null;
-      // Once the parent is safe, a contact who syncs late must not get the old call for help.
-      const others = all().filter(({ phase }) => wantsFix || phase !== "accepted");
       keep([
-        ...others,
+        ...all().filter((earlier) => !isOutdatedBy(request, earlier)),
         {
           ...request,
           id,
@@ -197,7 +228,7 @@ export async function openAlertQueue({
       ]);
 
       if (!wantsFix || (isFresh(fix, clock.now()) && !options?.locateAfresh)) sendNow(id);
-      else void location.search().then(() => find(id)?.phase === "locating" && sendNow(id));
+      else void location.search().then(() => findWaiting(id)?.phase === "locating" && sendNow(id));
       return id;
     },
 

@@ -4,6 +4,7 @@ import { type Clock, SECOND_MS } from "@domain/clock";
 import { createStore } from "zustand/vanilla";
 import { waitAtMost } from "../api/deadline";
 import type { Fix, Locator, Permission } from "../device";
+import { fixSchema } from "../storage/storedValues";
 import type { Watchable } from "../store";
 
 export interface LocationState {
@@ -23,12 +24,14 @@ export interface LocationService {
   forget(): void;
 }
 
+// A fix dated in the future was taken before the clock was set back, and may be of any age.
+
 export function isFresh(fix: Fix | null, now: number): boolean {
-  return fix !== null && now - fix.takenAt <= MAX_FIX_AGE_MS;
+  return fix !== null && Math.abs(now - fix.takenAt) <= MAX_FIX_AGE_MS;
 }
 
-export function newerFix(known: Fix | null, found: Fix | null): Fix | null {
-  return found && (!known || found.takenAt >= known.takenAt) ? found : known;
+export function newerFix(known: Fix | null, found: Fix | null, now: number): Fix | null {
+  return found && (!known || found.takenAt >= known.takenAt || known.takenAt > now) ? found : known;
 }
 
 export function secondsSince(time: number, now: number): number {
@@ -51,8 +54,9 @@ export function createLocation(clock: Clock, locator: Locator): LocationService 
   const store = createStore<LocationState>(() => ({ permission: null, fix: null, searching: false }));
   let running: Promise<void> | null = null;
 
-  function take(found: Fix | null) {
-    store.setState(({ fix }) => ({ fix: newerFix(fix, found) }));
+  function take(reported: Fix | null) {
+    const found = fixSchema.safeParse(reported).data ?? null;
+    store.setState(({ fix }) => ({ fix: newerFix(fix, found, clock.now()) }));
     return found;
   }
 

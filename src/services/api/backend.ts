@@ -46,6 +46,8 @@ interface Request {
   onUpload?: (fraction: number) => void;
 }
 
+type Reader<Result> = (response: AxiosResponse) => Result;
+
 /** Only the API's own error shape counts as a refusal. A proxy's 401 page must not sign anyone out. */
 function refusalIn({ data, status, headers }: AxiosResponse): ApiError {
   const { error } = errorBodySchema.parse(
@@ -75,34 +77,34 @@ export function createBackend(
   { http, clock, device }: Adapters,
   authorize: Authorize = (request) => request(null),
 ): Backend {
-  function send<Result>(name: RouteName, request: Request, read: (response: AxiosResponse) => Result) {
-    const route: Route = ROUTES[name];
-    return authorize((token) =>
-      withDeadline(clock, async (signal, progressed) => {
-        const config: AxiosRequestConfig = {
-          method: route.method,
-          url: routeUrl(name, request.params),
-          params: request.query,
-          // Android refuses a POST that has no body and so no content type.
-          data: request.body ?? (route.method === "POST" ? {} : undefined),
-          headers: { ...request.headers, ...bearer(token) },
-          signal,
-          validateStatus: null,
+  const exchange = <Result>(token: string | null, name: RouteName, request: Request, read: Reader<Result>) =>
+    withDeadline(clock, async (signal, progressed) => {
+      const route: Route = ROUTES[name];
+      const config: AxiosRequestConfig = {
+        method: route.method,
+        url: routeUrl(name, request.params),
+        params: request.query,
+        // Android refuses a POST that has no body and so no content type.
+        data: request.body ?? (route.method === "POST" ? {} : undefined),
+        headers: { ...request.headers, ...bearer(token) },
+        signal,
+        validateStatus: null,
+      };
+      if (route.download)
+        Object.assign(config, { responseType: "arraybuffer", onDownloadProgress: progressed });
+      if (route.upload) {
+        config.onUploadProgress = ({ progress = 0 }) => {
+          progressed();
+          request.onUpload?.(progress);
         };
-        if (route.download)
-          Object.assign(config, { responseType: "arraybuffer", onDownloadProgress: progressed });
-        if (route.upload) {
-          config.onUploadProgress = ({ progress = 0 }) => {
-            progressed();
-            request.onUpload?.(progress);
-          };
-        }
-        const response = await http.request(config);
-        if (response.status >= 400) throw refusalIn(response);
-        return read(response);
-      }),
-    );
-  }
+      }
+      const response = await http.request(config);
+      if (response.status >= 400) throw refusalIn(response);
+      return read(response);
+    });
+
+  const send = <Result>(name: RouteName, request: Request, read: Reader<Result>) =>
+    authorize((token) => exchange(token, name, request, read));
 
   return {
     call: (name, ...[input]) => send(name, (input ?? {}) as Request, (response) => answerIn(name, response)),
@@ -114,14 +116,15 @@ export function createBackend(
           : { family: answerIn("family.get", response), etag: response.headers.etag ?? null },
       ),
 
-    async upload(file, onUpload) {
-      const copy = await device.plainCopies.create(file);
-      const body = new FormData();
-      body.append("file", copy.formPart);
-      return send("files.upload", { body, onUpload }, (response) =>
-        answerIn("files.upload", response),
-      ).finally(() => copy.release());
-    },
+    // The plain copy is made only once the request may go, and so never under the lock.
+    upload: (file, onUpload) =>
+      authorize(async (token) => {
+        const copy = await device.plainCopies.create(file);
+        const body = new FormData();
+        body.append("file", copy.formPart);
+        const read = (response: AxiosResponse) => answerIn("files.upload", response);
+        return exchange(token, "files.upload", { body, onUpload }, read).finally(() => copy.release());
+      }),
 
     download: (name, input) => send(name, input as Request, fileIn),
   };

@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
+import { inBackground } from "../background";
 import type { Stored } from "../storage/storedValues";
-import type { Vault } from "../storage/vault";
+import { unreadableError, type Vault } from "../storage/vault";
 import type { Watchable } from "../store";
 import { type Edit, type EditSecrets, filesOf, isPartOf, type NotSaved } from "./edits";
 
@@ -9,10 +10,13 @@ type QueueState = Stored<"edits"> & { secrets: Stored<"editSecrets"> };
 /** The edits that the server has not applied yet. Each change resolves once it is on the device's disk. */
 export interface EditQueue {
   store: Watchable<QueueState>;
+  /** The stored queue failed to read. Nothing is added to it, and no file may be taken for unused. */
+  isUnreadable: boolean;
   add(edits: (Edit & { secrets?: EditSecrets })[], newFileKeys: string[]): Promise<void>;
   /** The first edit that waits neither for an upload nor for an earlier edit that does. */
   next(): Edit | undefined;
-  finish(edit: Edit): Promise<void>;
+  /** An applied delete also ends the edits to its member's parts that still wait for an upload. */
+  finish(edit: Edit, applied: boolean): Promise<void>;
   /** Moves an edit to "Not saved", with the later ones that `dependsOnIt` picks. */
   refuse(edit: Edit, reason: string, dependsOnIt?: (later: Edit) => boolean): Promise<void>;
   retry(entry: NotSaved): Promise<void>;
@@ -32,12 +36,11 @@ const laneOf = ({ action, record }: Edit) => (action === "photo" ? `photo of ${r
 
 export async function openEditQueue(vault: Vault): Promise<EditQueue> {
   const [stored, storedSecrets] = await Promise.all([vault.read("edits"), vault.read("editSecrets")]);
+  // An edit must not leave without its number.
+  const isUnreadable = vault.unreadable.has("edits") || vault.unreadable.has("editSecrets");
   const store = createStore<QueueState>(() => ({
-    queue: [],
-    notSaved: [],
-    uploads: {},
-    ...stored,
-    secrets: storedSecrets ?? {},
+    ...{ queue: [], notSaved: [], uploads: {}, secrets: {} },
+    ...(!isUnreadable && { ...stored, secrets: storedSecrets ?? {} }),
   }));
   const state = store.getState;
 
@@ -63,38 +66,54 @@ export async function openEditQueue(vault: Vault): Promise<EditQueue> {
     await vault.write("editSecrets", Object.keys(secrets).length > 0 ? secrets : null);
   }
 
-  async function dropSecrets(edits: Edit[]) {
+  async function dropSecrets(edits: Pick<Edit, "editId">[]) {
     if (!edits.some(({ editId }) => editId in state().secrets)) return;
     const kept = Object.entries(state().secrets).filter(([id]) => !edits.some(({ editId }) => editId === id));
     await setSecrets(Object.fromEntries(kept));
   }
 
+  async function drop(edits: Edit[]) {
+    if (edits.length === 0) return;
+    await change({ queue: state().queue.filter((edit) => !edits.includes(edit)) });
+    await dropSecrets(edits);
+  }
+
+  const undoneBy = (deletion: Edit) =>
+    state().queue.filter(({ action, record }) => action !== "delete" && isPartOf(deletion.record.id, record));
   const without = (entry: NotSaved) => state().notSaved.filter((other) => other !== entry);
+
+  // The app may have been closed between an edit's write and its secrets'.
+  const orphanIds = Object.keys(state().secrets).filter(
+    (id) => !unsent().some(({ editId }) => editId === id),
+  );
+  inBackground(dropSecrets(orphanIds.map((editId) => ({ editId }))));
 
   return {
     store,
+    isUnreadable,
     unsent,
     unsentFiles,
     serverKey: (key) => state().uploads[key] ?? key,
     setUpload: (key, serverKey) => change({ uploads: { ...state().uploads, [key]: serverKey } }),
 
     async add(edits, newFileKeys) {
+      if (isUnreadable) throw unreadableError();
       // Secrets reach the disk before the edit that needs them, and leave it after.
       const secrets = edits.flatMap((edit) => (edit.secrets ? [[edit.editId, edit.secrets] as const] : []));
       if (secrets.length > 0) await setSecrets({ ...state().secrets, ...Object.fromEntries(secrets) });
 
-      const deletedIds = edits.filter(({ action }) => action === "delete").map(({ record }) => record.id);
-      const moot = state().queue.filter(
-        ({ action, record }) => action !== "delete" && deletedIds.some((id) => isPartOf(id, record)),
-      );
+      const added = edits.map(({ secrets, ...edit }) => edit);
       await change({
-        queue: [
-          ...state().queue.filter((edit) => !moot.includes(edit)),
-          ...edits.map(({ secrets, ...edit }) => edit),
-        ],
+        queue: [...state().queue, ...added],
         uploads: { ...Object.fromEntries(newFileKeys.map((key) => [key, null])), ...state().uploads },
+      }).catch((error: unknown) => {
+        // What a restart would lose must not look saved.
+        inBackground(drop(added));
+        throw error;
       });
-      await dropSecrets(moot);
+      // A member's edits stay for now: a later change to any one part keeps the whole member.
+      const deletions = added.filter(({ kind, action }) => action === "delete" && kind !== "members");
+      await drop(deletions.flatMap(undoneBy));
     },
 
     next() {
@@ -105,10 +124,7 @@ export async function openEditQueue(vault: Vault): Promise<EditQueue> {
       });
     },
 
-    async finish(edit) {
-      await change({ queue: state().queue.filter((other) => other !== edit) });
-      await dropSecrets([edit]);
-    },
+    finish: (edit, applied) => drop(applied && edit.action === "delete" ? [edit, ...undoneBy(edit)] : [edit]),
 
     async refuse(edit, reason, dependsOnIt = () => false) {
       const { queue, notSaved } = state();

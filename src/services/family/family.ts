@@ -10,11 +10,12 @@ import type { FileData } from "../device";
 import { newId } from "../ids";
 import type { Vault } from "../storage/vault";
 import type { Watchable } from "../store";
+import { type Conflicts, openConflicts } from "./conflicts";
 import { type EditQueue, openEditQueue } from "./editQueue";
 import { allRecords, type Change, type EditSecrets, filesOf, isPartOf, overlay } from "./edits";
 import { type Files, openFiles } from "./files";
 import { openSnapshot } from "./snapshot";
-import { type Conflict, createSync } from "./sync";
+import { createSync } from "./sync";
 import { createUploader, type Uploader } from "./uploader";
 
 /** The record's `updatedAt` is that of the version which the parent edited, or "" for a new record. */
@@ -30,6 +31,7 @@ export interface FamilyService {
   store: Watchable<{ family: Family | null }>;
   queue: EditQueue;
   files: Files;
+  conflicts: Conflicts;
   uploadProgress: Uploader["store"];
   /** Resolves once the edits are safe on the device. They reach the server when they can. */
   save(edits: NewEdit[], newFiles?: Record<string, FileData>): Promise<void>;
@@ -45,7 +47,6 @@ interface Dependencies extends Pick<Adapters, "clock" | "device"> {
   backend: Backend;
   vault: Vault;
   serverNow(): number;
-  onConflict(conflict: Conflict): void;
 }
 
 export async function openFamily({
@@ -54,13 +55,10 @@ export async function openFamily({
   backend,
   vault,
   serverNow,
-  onConflict,
 }: Dependencies): Promise<FamilyService> {
   const keepsCopies = device.phone !== null;
-  const [snapshot, queue] = await Promise.all([
-    openSnapshot(backend, keepsCopies ? vault : null),
-    openEditQueue(vault),
-  ]);
+  const [queue, conflicts] = await Promise.all([openEditQueue(vault), openConflicts(vault)]);
+  const snapshot = await openSnapshot({ backend, queue, conflicts, vault: keepsCopies ? vault : null });
   const files = await openFiles({ backend, vault, queue, keepsCopies });
 
   const currentView = () => {
@@ -73,7 +71,7 @@ export async function openFamily({
     if (family) await work(family);
   };
 
-  const sync = createSync({ clock, backend, snapshot, queue, files, onConflict });
+  const sync = createSync({ clock, backend, snapshot, queue, files, conflicts });
   const uploader = createUploader(clock, backend, vault, queue);
   const tidy = withFamily(files.tidy);
   const copier = createRetryLoop(clock, () => withFamily(files.fetchMissing)().finally(tidy));
@@ -99,6 +97,7 @@ export async function openFamily({
     store,
     queue,
     files,
+    conflicts,
     uploadProgress: uploader.store,
     forget: snapshot.forget,
     isSynced: (contactId) =>

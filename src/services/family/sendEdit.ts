@@ -1,3 +1,4 @@
+import { ApiError } from "@domain/errors";
 import type { DocumentSummary, Member } from "@domain/records";
 import { summariseDocument } from "@domain/recordRules";
 import type { Backend } from "../api/backend";
@@ -19,14 +20,14 @@ async function sendPhoto(
   photoKey: string | null,
   replaces: string | null,
 ): Promise<Outcome> {
-  for (;;) {
-    const current = await backend.call("members.get", { params: { id } });
-    const { applied, record } = await backend.call("members.put", {
-      params: { id },
-      body: { ...current, photoKey },
-    });
-    if (applied) return { applied, record, overwrote: ![replaces, photoKey].includes(current.photoKey) };
-  }
+  const current = await backend.call("members.get", { params: { id } });
+  const { applied, record } = await backend.call("members.put", {
+    params: { id },
+    body: { ...current, photoKey },
+  });
+  // The member changed between the two calls. The queue tries again.
+  if (!applied) throw new ApiError("UNAVAILABLE");
+  return { applied, record, overwrote: ![replaces, photoKey].includes(current.photoKey) };
 }
 
 export async function sendEdit(backend: Backend, queue: EditQueue, edit: Edit): Promise<Outcome> {

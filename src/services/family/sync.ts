@@ -2,18 +2,12 @@ import type { Clock } from "@domain/clock";
 import { type ApiError, hasCode } from "@domain/errors";
 import type { Backend } from "../api/backend";
 import { createRetryLoop, isPermanent, type RetryLoop } from "../api/retry";
+import type { Conflicts } from "./conflicts";
 import type { EditQueue } from "./editQueue";
 import { type Edit, filesOf, findRecord, isPartOf, recordName } from "./edits";
 import type { Files } from "./files";
 import { sendEdit } from "./sendEdit";
 import type { Snapshot } from "./snapshot";
-
-/** A change that latest-wins has cost someone. The parent is always told. */
-export interface Conflict {
-  /** `lost` and `notDeleted`: a later change stands. `replaced`: one came after this device's was saved. */
-  outcome: "overwrote" | "lost" | "notDeleted" | "replaced";
-  names: string[];
-}
 
 interface Dependencies {
   clock: Clock;
@@ -21,7 +15,7 @@ interface Dependencies {
   snapshot: Snapshot;
   queue: EditQueue;
   files: Files;
-  onConflict(conflict: Conflict): void;
+  conflicts: Conflicts;
 }
 
 export interface Sync extends RetryLoop {
@@ -30,21 +24,16 @@ export interface Sync extends RetryLoop {
 }
 
 /** Sends the queued edits in order. Reads take turns with them, so an old read never hides a new edit. */
-export function createSync({ clock, backend, snapshot, queue, files, onConflict }: Dependencies): Sync {
+export function createSync({ clock, backend, snapshot, queue, files, conflicts }: Dependencies): Sync {
   /** The server clamps a stamp from a fast clock, which must not make the next edit look like a conflict. */
   const storedStamps = new Map<string, string>();
   const uploadedAgain = new WeakSet<Edit>();
   let stale = true;
 
-  async function pull() {
-    const records = await snapshot.pull(() => queue.store.getState().queue);
-    if (records.length > 0) onConflict({ outcome: "replaced", names: records.map(recordName) });
-  }
-
   async function pullIfStale() {
     if (!stale) return;
     stale = false;
-    await pull().catch((error: unknown) => {
+    await snapshot.pull().catch((error: unknown) => {
       stale = true;
       throw error;
     });
@@ -56,12 +45,12 @@ export function createSync({ clock, backend, snapshot, queue, files, onConflict 
     const { applied, overwrote, record } = await sendEdit(backend, queue, { ...edit, base });
 
     const names = [recordName(sent)];
-    if (!applied) onConflict({ outcome: action === "delete" ? "notDeleted" : "lost", names });
-    if (overwrote) onConflict({ outcome: "overwrote", names });
+    if (!applied) await conflicts.note({ outcome: action === "delete" ? "notDeleted" : "lost", names });
+    if (overwrote) await conflicts.note({ outcome: "overwrote", names });
     if (applied && record) storedStamps.set(`${sent.id} ${sent.updatedAt}`, record.updatedAt);
     await files.whileRenaming(applied ? edit : null, async () => {
       if (record !== undefined) await snapshot.learn(kind, sent, record, applied);
-      await queue.finish(edit);
+      await queue.finish(edit, applied);
     });
   }
 

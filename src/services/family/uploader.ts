@@ -35,18 +35,21 @@ export function createUploader(clock: Clock, backend: Backend, vault: Vault, que
     }
   }
 
+  // A large file that keeps stalling goes to the back, and lets the smaller ones behind it go.
+  const places = new WeakMap<Edit, number>();
+  const placeOf = (edit: Edit) => places.get(edit) ?? 0;
+  let lastPlace = 0;
+
   const loop = createRetryLoop(clock, async () => {
-    // A large file that keeps stalling lets the smaller ones behind it go.
-    const setbacks: unknown[] = [];
-    for (const edit of queue.store.getState().queue) {
+    for (const edit of [...queue.store.getState().queue].sort((a, b) => placeOf(a) - placeOf(b))) {
       try {
         await uploadFilesOf(edit);
       } catch (error) {
-        if (isPermanent(error)) await queue.refuse(edit, error.message);
-        else setbacks.push(error);
+        places.set(edit, ++lastPlace);
+        if (!isPermanent(error)) throw error;
+        await queue.refuse(edit, error.message);
       }
     }
-    if (setbacks.length > 0) throw setbacks[0];
   });
 
   return { ...loop, store };

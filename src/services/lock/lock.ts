@@ -2,27 +2,22 @@ import { SECOND_MS } from "@domain/clock";
 import { ApiError, hasCode } from "@domain/errors";
 import {
   countWrongTries,
+  isExhausted,
   LOCKOUT_MS,
   MAX_PIN_TRIES,
-  NO_WRONG_TRIES,
   tryRefusal,
   wrongPinRefusal,
 } from "@domain/pin";
-import { createStore } from "zustand/vanilla";
+import pLimit from "p-limit";
 import type { Adapters } from "../adapters";
 import type { Authorize } from "../api/backend";
 import type { Connection } from "../api/connection";
 import { inBackground } from "../background";
-import type { Stored } from "../storage/storedValues";
 import type { Vault } from "../storage/vault";
 import type { Watchable } from "../store";
-import { createVerifier, verifies } from "./pinVerifier";
+import { type LockState, openPinRecord, UNKNOWN_PIN } from "./pinRecord";
+import { createVerifier } from "./pinVerifier";
 import type { SessionFactsService } from "./sessionFacts";
-
-export interface LockState extends Stored<"pin"> {
-  locked: boolean;
-  changedElsewhere: boolean;
-}
 
 export interface Lock {
   store: Watchable<LockState>;
@@ -36,7 +31,8 @@ export interface Lock {
   resetPin(pin: string): Promise<void>;
   undoReset(earlierPin: string): Promise<void>;
   /** After a new sign-in, only the server knows how many tries are left. */
-  deferToServer(): Promise<void>;
+  deferToServer(): void;
+  stop(): void;
 }
 
 interface Dependencies extends Pick<Adapters, "clock" | "device"> {
@@ -45,89 +41,90 @@ interface Dependencies extends Pick<Adapters, "clock" | "device"> {
   vault: Vault;
 }
 
-const UNKNOWN_PIN: Stored<"pin"> = {
-  pinVersion: null,
-  verifier: null,
-  tries: NO_WRONG_TRIES,
-  offlineFailures: 0,
-};
-
 export async function openLock({ clock, device, connection, session, vault }: Dependencies): Promise<Lock> {
   const { backend } = connection;
-  const stored = await vault.read("pin");
-  const store = createStore<LockState>(() => ({
-    ...(stored ?? UNKNOWN_PIN),
-    locked: true,
-    changedElsewhere: false,
-  }));
+  const { store, remember, check, timeLockout, stop } = await openPinRecord({ clock, device }, vault);
+  const state = store.getState;
+  const oneAtATime = pLimit(1);
   /** The PIN is in memory only while unlocked. */
   let opening: { pin: string; presented: Promise<unknown> | null } | null = null;
 
-  function remember(change: Partial<LockState>) {
-    store.setState(change);
-    const { locked, changedElsewhere, ...kept } = store.getState();
-    return vault.write("pin", kept);
-  }
-
-  function lock(change: Partial<LockState> = {}) {
+  function lock() {
     opening = null;
-    inBackground(remember({ ...change, locked: true }));
+    store.setState({ locked: true });
+    timeLockout();
     inBackground(backend.call("pin.lock"));
   }
-  const lockForNewPin = () => lock({ ...UNKNOWN_PIN, changedElsewhere: true });
-  const lockForGood = () => lock({ verifier: null, tries: { failures: MAX_PIN_TRIES, lockedUntil: null } });
+
+  function lockWith(change: Partial<LockState>) {
+    remember(change);
+    if (opening) lock();
+  }
+  const lockForNewPin = () =>
+    isExhausted(state().tries) || lockWith({ ...UNKNOWN_PIN, changedElsewhere: true });
+  const lockForGood = () =>
+    lockWith({ verifier: null, tries: { failures: MAX_PIN_TRIES, lockedUntil: null } });
   const lockOut = (waitMs: number) =>
-    lock({ tries: { ...store.getState().tries, lockedUntil: clock.now() + waitMs } });
+    lockWith({ tries: { ...state().tries, lockedUntil: clock.now() + waitMs } });
 
   /** Follows the server when a request that carries the PIN meets a lockout or a newer PIN. */
-  const heed = <Result>(request: Promise<Result>) =>
-    request.catch((error: ApiError) => {
-      if (hasCode(error, "PIN_CHANGED")) lockForNewPin();
-      if (hasCode(error, "PIN_EXHAUSTED")) lockForGood();
-      if (hasCode(error, "PIN_LOCKOUT"))
-        lockOut(error.retryAfterS ? error.retryAfterS * SECOND_MS : LOCKOUT_MS);
-      throw error;
-    });
-
-  async function present(pin: string) {
-    const { pinVersion, offlineFailures } = store.getState();
-    // Taken now, so that two entries in flight do not both report them.
-    store.setState({ offlineFailures: 0 });
-    return heed(backend.call("pin.unlock", { body: { pin, pinVersion, offlineFailures } })).catch(
-      (error: unknown) => {
-        noteUnheard(error, offlineFailures);
-        throw error;
-      },
-    );
+  function heed(error: ApiError): never {
+    if (hasCode(error, "PIN_CHANGED")) lockForNewPin();
+    if (hasCode(error, "PIN_EXHAUSTED")) lockForGood();
+    if (hasCode(error, "PIN_LOCKOUT"))
+      lockOut(error.retryAfterS ? error.retryAfterS * SECOND_MS : LOCKOUT_MS);
+    throw error;
   }
 
-  function noteUnheard(error: unknown, failures: number) {
-    const unheard = hasCode(error, "UNAVAILABLE") ? failures : 0;
-    inBackground(remember({ offlineFailures: store.getState().offlineFailures + unheard }));
+  /** A guess that the server refused is not given again offline. */
+  function countOnPhone(error: unknown): never {
+    if (state().verifier && hasCode(error, "WRONG_PIN", "PIN_LOCKOUT"))
+      remember({ tries: countWrongTries(state().tries, clock.now()) });
+    throw error;
+  }
+
+  const present = (pin: string, offlineFailures = 0) =>
+    backend
+      .call("pin.unlock", { body: { pin, pinVersion: state().pinVersion, offlineFailures } })
+      .catch(heed);
+
+  function reportWrong(pin: string) {
+    const unheard = state().offlineFailures;
+    // Taken now, so that two entries in flight do not both report them.
+    remember({ offlineFailures: 0 });
+    present(pin, unheard - 1).catch((error: unknown) => {
+      const { tries, offlineFailures } = state();
+      if (hasCode(error, "UNAVAILABLE"))
+        remember({ offlineFailures: Math.min(tries.failures, offlineFailures + unheard) });
+    });
   }
 
   async function openOnServersWord(pin: string, request: Promise<{ pinVersion: number }>) {
+    const wasOpen = opening !== null;
     const { pinVersion } = await request;
     const verifier = device.phone && (await createVerifier(device.crypto, pin));
+    remember({ ...UNKNOWN_PIN, pinVersion, verifier, changedElsewhere: false });
+    if (wasOpen && !opening) {
+      lock();
+      throw new ApiError("LOCKED");
+    }
     opening = Object.assign(opening ?? {}, { pin, presented: request });
-    await remember({ ...UNKNOWN_PIN, pinVersion, verifier, locked: false, changedElsewhere: false });
+    store.setState({ locked: false });
   }
 
-  async function unlock(pin: string) {
-    const { verifier, tries } = store.getState();
-    const refusal = tryRefusal(tries, clock.now());
-    if (refusal) throw refusal;
-    if (!verifier) return openOnServersWord(pin, present(pin));
+  const confirm = (pin: string) => openOnServersWord(pin, present(pin).catch(countOnPhone));
 
-    if (await verifies(device.crypto, verifier, pin)) {
-      opening = { pin, presented: null };
-      return inBackground(remember({ tries: NO_WRONG_TRIES, locked: false }));
+  async function unlock(pin: string) {
+    const refusal = tryRefusal(state().tries, clock.now());
+    if (refusal) throw refusal;
+    const verdict = await check(pin);
+    if (verdict === "unknown") return confirm(pin);
+    if (verdict === "wrong") {
+      reportWrong(pin);
+      throw wrongPinRefusal(state().tries, clock.now());
     }
-    // Stored before the answer shows, so that closing the app takes no try back.
-    const counted = countWrongTries(store.getState().tries, clock.now());
-    await remember({ tries: counted });
-    present(pin).catch((error: unknown) => noteUnheard(error, 1));
-    throw wrongPinRefusal(counted, clock.now());
+    opening = { pin, presented: null };
+    store.setState({ locked: false });
   }
 
   const authorize: Authorize = async (request) => {
@@ -157,15 +154,16 @@ export async function openLock({ clock, device, connection, session, vault }: De
 
     // Nothing private may arrive after the lock, and a PIN still in flight may have reopened the server.
     if (opening !== mine) {
-      if (!opening) inBackground(backend.call("pin.lock"));
+      if (!opening) lock();
       throw new ApiError("LOCKED");
     }
-    if (outcome.status === "rejected") throw outcome.reason;
-    return outcome.value;
+    if (outcome.status === "fulfilled") return outcome.value;
+    // The app is open, so a queue that waited for the next unlock would wait for nothing.
+    throw hasCode(outcome.reason, "LOCKED") ? new ApiError("UNAVAILABLE") : outcome.reason;
   };
 
   session.store.subscribe(({ facts }) => {
-    const { pinVersion, locked } = store.getState();
+    const { pinVersion, locked } = state();
     if (!facts) return;
     if (pinVersion !== null && facts.pinVersion > pinVersion) lockForNewPin();
     if (facts.pinExhausted) lockForGood();
@@ -175,11 +173,15 @@ export async function openLock({ clock, device, connection, session, vault }: De
   return {
     store,
     authorize,
-    unlock,
-    lock: () => lock(),
-    confirm: (pin) => openOnServersWord(pin, present(pin)),
+    lock,
+    confirm,
+    stop,
+    unlock: (pin) => oneAtATime(unlock, pin),
     setPin: (pin, currentPin) =>
-      openOnServersWord(pin, heed(backend.call("pin.set", { body: { pin, currentPin } }))),
+      openOnServersWord(
+        pin,
+        backend.call("pin.set", { body: { pin, currentPin } }).catch(heed).catch(countOnPhone),
+      ),
     resetPin: (pin) => openOnServersWord(pin, backend.call("pin.reset", { body: { pin } })),
     undoReset: (pin) => openOnServersWord(pin, backend.call("pin.undoReset", { body: { pin } })),
     deferToServer: () => remember(UNKNOWN_PIN),

@@ -1,6 +1,7 @@
 import type { Clock } from "@domain/clock";
 import { createStore } from "zustand/vanilla";
 import type { Backend } from "../api/backend";
+import { inBackground } from "../background";
 import type { Stored } from "../storage/storedValues";
 import type { Vault } from "../storage/vault";
 import type { Watchable } from "../store";
@@ -26,7 +27,7 @@ export async function openSessionFacts(
     async refresh() {
       const facts = await backend.call("session.get");
       store.setState({ facts, clockOffsetMs: Date.parse(facts.serverTime) - clock.now() });
-      await vault.write("session", store.getState());
+      inBackground(vault.write("session", store.getState()));
     },
   };
 }

@@ -1,5 +1,5 @@
 import { sessionSchema } from "@domain/account";
-import { ALERT_KINDS, CHANNELS } from "@domain/alert";
+import { ALERT_KINDS, alertFields, CHANNELS } from "@domain/alert";
 import { FAMILY_KINDS, familySchema } from "@domain/family";
 import {
   contactSchema,
@@ -24,6 +24,15 @@ const editSchema = z.object({
   base: z.string().nullable(),
 });
 
+/** No more than the server takes: it would refuse the whole alert. iOS gives -1 for an unknown accuracy. */
+export const fixSchema = z.object({
+  lat: alertFields.shape.lat.unwrap().unwrap(),
+  lng: alertFields.shape.lng.unwrap().unwrap(),
+  accuracyM: alertFields.shape.accuracyM.unwrap().catch(null),
+  takenAt: z.number(),
+  coarse: z.boolean(),
+});
+
 const outgoingAlertSchema = z.object({
   id: z.string(),
   kind: z.enum(ALERT_KINDS),
@@ -31,15 +40,7 @@ const outgoingAlertSchema = z.object({
   channels: z.array(z.enum(CHANNELS)),
   contactIds: z.array(z.string()).nullable(),
   raisedAt: z.number(),
-  fix: z
-    .object({
-      lat: z.number(),
-      lng: z.number(),
-      accuracyM: z.number().nullable(),
-      takenAt: z.number(),
-      coarse: z.boolean(),
-    })
-    .nullable(),
+  fix: fixSchema.nullable(),
   /** An `accepted` alert is kept only to be repeated, once its `unsyncedContactIds` reach the server. */
   phase: z.enum(["locating", "sending", "queued", "accepted", "failed"]),
   unsyncedContactIds: z.array(z.string()),
@@ -79,7 +80,7 @@ export const STORED_VALUES = {
     schema: z.object({
       family: familySchema,
       etag: z.string().nullable(),
-      /** Records whose last change was this device's. */
+      /** Records whose last change, or delete, was this device's. */
       ownIds: z.array(z.string()),
     }),
   },
@@ -97,6 +98,17 @@ export const STORED_VALUES = {
     place: "files",
     unsent: true,
     schema: z.record(z.string(), z.object({ number: z.string().nullish(), notes: z.string().nullish() })),
+  },
+  conflicts: {
+    place: "cache",
+    unsent: false,
+    schema: z.array(
+      z.object({
+        /** `lost` and `notDeleted`: a later change stands. `replaced`: one came after this device's. */
+        outcome: z.enum(["overwrote", "lost", "notDeleted", "replaced"]),
+        names: z.array(z.string()),
+      }),
+    ),
   },
   alerts: { place: "cache", unsent: true, schema: z.array(outgoingAlertSchema) },
   /** The form that opened the camera, in case Android ends the app meanwhile. */

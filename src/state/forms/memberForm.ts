@@ -61,16 +61,16 @@ export function memberEdits({ initial, values }: Draft<MemberValues>, now: numbe
   const { id, updatedAt, photoKey } = values;
   const rows = values.health.filter((row) => row.text.trim() || row.detail.trim());
   const rowsById = Object.fromEntries(rows.map((row) => [row.id, { ...row, memberId: id }]));
+  // A stored height is in centimetres, even a hamster's 7, which as typed would need its unit.
+  const typedHeight =
+    values.heightCm && values.heightCm === initial.heightCm ? `${values.heightCm} cm` : values.heightCm;
 
   const [fields, height, weight, { health }] = readAll(
-    () => {
-      const parsed = parseInput(memberFields.omit({ heightCm: true, weightKg: true }), values);
-      requirePastDates(parsed, now);
-      return parsed;
-    },
-    () => parseInput(memberFields.pick({ heightCm: true }), { heightCm: readHeightCm(values.heightCm) }),
+    () => parseInput(memberFields.omit({ heightCm: true, weightKg: true }), values),
+    () => parseInput(memberFields.pick({ heightCm: true }), { heightCm: readHeightCm(typedHeight) }),
     () => parseInput(memberFields.pick({ weightKg: true }), { weightKg: readWeightKg(values.weightKg) }),
     () => parseInput(z.object({ health: z.record(z.string(), healthItemFields) }), { health: rowsById }),
+    () => requirePastDates(values, now),
   );
 
   const member = { ...fields, ...height, ...weight, id, updatedAt, photoKey: initial.photoKey };

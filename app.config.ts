@@ -1,6 +1,7 @@
 import type { ConfigContext, ExpoConfig } from "expo/config";
 import { type ConfigPlugin, withAndroidManifest, withGradleProperties } from "expo/config-plugins";
-import { join, relative } from "node:path";
+import { readdirSync } from "node:fs";
+import { join, relative, sep } from "node:path";
 import { env } from "node:process";
 import type { BuildSettings } from "./src/platform/settings";
 
@@ -28,6 +29,14 @@ function addressSetting(name: string): string | undefined {
     throw new Error(`${name} must be an address that starts with https://`);
   }
   return address?.replace(/\/+$/, "");
+}
+
+function listRouteFiles(): string[] {
+  const paths = readdirSync(join(__dirname, "src/app"), { recursive: true, encoding: "utf8" });
+  return paths
+    .filter((path) => path.endsWith(".tsx"))
+    .map((path) => `./${path.replaceAll(sep, "/")}`)
+    .sort();
 }
 
 /** Only before Android 10 does the camera need leave to write its picture. */
@@ -78,7 +87,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     },
     web: { output: "single", favicon: asset("favicon.png") },
     plugins: [
-      ["expo-router", { asyncRoutes: { web: "production" }, sitemap: false }],
+      ["expo-router", { sitemap: false }],
       ["expo-splash-screen", { image: asset("splash.png"), imageWidth: 120, backgroundColor: GROUND }],
       ["expo-secure-store", { faceIDPermission: false }],
       [
@@ -117,6 +126,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       hasAndroidMapKey: Boolean(androidGoogleMapsApiKey),
       webMapKey: setting("GOOGLE_MAPS_WEB_KEY"),
       sentryDsn: addressSetting("SENTRY_DSN"),
+      routeFiles: listRouteFiles(),
     } satisfies BuildSettings,
   };
   return withRoomForTheCache(withStorageForOldCameras(config));

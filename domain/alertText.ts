@@ -77,14 +77,10 @@ export function alertWording(content: AlertContent): AlertWording {
 }
 
 function assemble(sender: Sender | null, wording: AlertWording, message: string): string {
-  const notes = sender?.phone ? [...wording.notes, `call ${sender.phone}`] : wording.notes;
-  return [
-    wording.banner,
-    sender && `${sender.name}:`,
-    message,
-    notes.length && `(${notes.join("; ")})`,
-    wording.mapUrl,
-  ]
+  // The call-back number goes with the name, so that it does not part "my location:" from its link.
+  const from = sender && `${sender.name}${sender.phone ? ` (call ${sender.phone})` : ""}:`;
+  const { notes } = wording;
+  return [wording.banner, from, message, notes.length && `(${notes.join("; ")})`, wording.mapUrl]
     .filter(Boolean)
     .join(" ");
 }

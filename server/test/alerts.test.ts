@@ -9,6 +9,7 @@ import {
   newPhone,
   outcome,
   PIN,
+  soon,
   startTestServer,
   tally,
   times,
@@ -17,7 +18,6 @@ import {
 const server = await startTestServer();
 const { inbox, clock, mail, sms } = server;
 const LINK = "https://www.google.com/maps/search/?api=1&query=47.71234,9.01234";
-const soon = (read) => expect.poll(read, { timeout: 30_000, interval: 10 });
 
 /** A holder with one contact who has only a mobile, and one who has only a mailbox. */
 async function newFamily(details = {}) {
@@ -49,7 +49,7 @@ describe("an alert", () => {
       deliveries: [{ channel: "sms" }, { channel: "email" }],
     });
     expect(texts()).toMatchObject([
-      { parts: 1, text: `Ada Okafor: I need help, my location: (call +12025550143) ${LINK}` },
+      { parts: 1, text: `Ada Okafor (call +12025550143): I need help, my location: ${LINK}` },
     ]);
     expect(emails()).toMatchObject([{ subject: "Emergency alert: Ada Okafor needs help" }]);
     for (const fact of [LINK, "12 m", "+12025550143"]) {
@@ -72,7 +72,7 @@ describe("an alert", () => {
     const message = `I’m at the café <script>x</script> ${"😀".repeat(40)}`;
     await send({ message });
     expect(texts()).toMatchObject([
-      { parts: 4, text: `Zoë <b>"李"</b>: ${message} (call +12025550143) ${LINK}` },
+      { parts: 4, text: `Zoë <b>"李"</b> (call +12025550143): ${message} ${LINK}` },
     ]);
     const parts = sms.requests.filter(({ destination_addr }) => `+${destination_addr}` === phone);
     expect(parts.map((part) => part.registered_delivery)).toEqual([0, 0, 0, 1]);
@@ -210,7 +210,7 @@ describe("the outbox", () => {
       deliveries: [{ error: null }, { error: null }],
     });
     expect(texts()).toMatchObject([
-      { text: expect.stringContaining("(approximate, 21 min old; raised 25 min ago;") },
+      { text: expect.stringContaining("(approximate, 21 min old; raised 25 min ago)") },
     ]);
     expect(emails()).toMatchObject([{ text: expect.stringContaining("Raised 25 min ago") }]);
   });

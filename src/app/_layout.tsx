@@ -8,6 +8,7 @@ import { useApp } from "@/state/contexts";
 import { useAppFonts } from "@/ui/useAppFonts";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
+export const SuspenseFallback = PlainCover;
 
 // Screens paint their own ground, or share the sidebar's.
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: "transparent" } };

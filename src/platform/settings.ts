@@ -7,6 +7,8 @@ export interface BuildSettings {
   hasAndroidMapKey: boolean;
   webMapKey?: string;
   sentryDsn?: string;
+  /** The web app must know its routes before it has loaded them, and Metro lists only what it bundles. */
+  routeFiles: string[];
 }
 
 export function readBuildSettings(): BuildSettings {

@@ -15,6 +15,7 @@ export const colors = {
   field: "rgba(255,255,255,0.9)",
   fieldBorder: "#8A8D9C",
   placeholder: "#6C7082",
+  badge: "#D3D6F2",
   markHouse: "#F8DEC0",
   markSpark: "#FF7A5C",
 } as const;
@@ -54,6 +55,7 @@ export const sizes = {
   form: 560,
   page: 1180,
   sidebar: 248,
+  tight: 360,
   /** From this window width, a sidebar replaces the dock. */
   wide: 900,
 } as const;

@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   usual: { minHeight: sizes.button, paddingHorizontal: space.xl, paddingVertical: space.sm },
   large: { minHeight: 64, paddingHorizontal: space.xl, paddingVertical: space.sm },
   round: { width: sizes.target, height: sizes.target },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, shadows, space } from "@/theme/tokens";
 import { Icon, type IconName } from "./Icon";
+import { useTight } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -44,7 +45,13 @@ export function DockTab({
   return (
     <Touchable label={label} {...currentPage(current)} onPress={onPress} style={styles.tab}>
       <Icon name={icon} size={24} color={color} />
-      <Text variant="caption" color={color} maxFontSizeMultiplier={1.2} numberOfLines={1}>
+      <Text
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        style={useTight() && styles.tightLabel}
+      >
         {label}
       </Text>
     </Touchable>
@@ -86,6 +93,7 @@ const styles = StyleSheet.create({
     gap: 2,
     borderRadius: radius.card,
   },
+  tightLabel: { fontSize: 11 },
   alert: {
     width: 62,
     height: 62,

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Path, Rect, Svg } from "react-native-svg";
 import { mark } from "@/theme/mark";
 import { colors } from "@/theme/tokens";
+import { Path, Rect, Svg } from "./svg";
 
 export function Mark({ size }: { size: number }): ReactNode {
   return (

@@ -45,7 +45,7 @@ export function Row({
     <>
       {leading ?? (icon && <IconWell name={icon} tone={destructive ? "bad" : tone} />)}
       <View style={styles.middle}>
-        <View style={[styles.words, Boolean(subtitle) && styles.longWords]}>
+        <View style={styles.words}>
           <Text variant="strong" color={destructive ? tones.bad.text : undefined}>
             {title}
           </Text>
@@ -129,6 +129,5 @@ const styles = StyleSheet.create({
     rowGap: 6,
   },
   words: { flexGrow: 1, flexShrink: 1 },
-  longWords: { flexBasis: 112 },
   fact: { flex: 1, paddingVertical: space.md },
 });

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use } from "react";
 import { KeyboardAvoidingView, type NativeScrollEvent, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, sizes, space } from "@/theme/tokens";
+import { colors, radius, sizes, space } from "@/theme/tokens";
 import { usePageTitle } from "./browserHooks";
 import { DOCK_CLEARANCE } from "./Dock";
 import { Header, type HeaderProps } from "./Header";
@@ -16,7 +16,7 @@ export interface PageProps {
   pageTitle: string;
   /** `form` is a narrow column; `page` spreads over a wide window. */
   width?: "form" | "page";
-  /** The main action: pinned to the bottom on a phone, after the content in a wide window. */
+  /** The main action: always in view, at the bottom on a phone and right after the content in a wide window. */
   footer?: ReactNode;
   /** `centered` in the window, or `fixed` to it for content that scrolls by itself. */
   layout?: "top" | "centered" | "fixed";
@@ -43,39 +43,39 @@ export function Page({
 
   const column = [styles.column, { maxWidth: sizes[width] }, wide && width === "page" && styles.wideColumn];
   const bottom = insets.bottom + space.xl + (surround === "dock" ? DOCK_CLEARANCE : 0);
-  const pinned = Boolean(footer) && !wide;
   const content = [
     column,
-    { paddingTop: wide ? space.xxl : space.xl, paddingBottom: pinned ? space.lg : bottom },
+    { paddingTop: wide ? space.xxl : space.xl, paddingBottom: footer ? space.lg : bottom },
   ];
-  const body = (
-    <>
-      {children}
-      {footer && wide ? <View style={styles.inlineFooter}>{footer}</View> : null}
-    </>
-  );
+  const centered = layout === "centered";
 
   function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     if (contentOffset.y + 2 * layoutMeasurement.height > contentSize.height) onNearEnd?.();
   }
 
   return (
-    <View role="main" style={[styles.fill, { paddingTop: insets.top }, plain && styles.plain]}>
+    <View
+      role="main"
+      style={[styles.fill, { paddingTop: insets.top }, plain && styles.plain, plain && wide && styles.sheet]}
+    >
       {!plain && surround !== "sidebar" && <Wash />}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, centered && styles.centered]}>
         {layout === "fixed" ? (
-          <View style={[styles.fill, content]}>{body}</View>
+          <View style={[styles.fill, content]}>{children}</View>
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={100}
             onScroll={onNearEnd && (({ nativeEvent }) => onScroll(nativeEvent))}
-            contentContainerStyle={[content, layout === "centered" && styles.centered]}
+            // Such a page may have all of its controls in the footer, and must still scroll by keyboard.
+            tabIndex={centered && footer && !wide ? 0 : undefined}
+            style={Boolean(footer) && wide && styles.hugging}
+            contentContainerStyle={[content, centered && styles.centered]}
           >
-            {body}
+            {children}
           </ScrollView>
         )}
-        {pinned && <View style={[column, styles.pinnedFooter, { paddingBottom: bottom }]}>{footer}</View>}
+        {footer ? <View style={[column, styles.footer, { paddingBottom: bottom }]}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -105,9 +105,10 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   plain: { backgroundColor: colors.white },
+  sheet: { margin: space.xl, borderRadius: radius.card, overflow: "hidden" },
   column: { width: "100%", alignSelf: "center", gap: space.md, paddingHorizontal: space.xl },
   wideColumn: { paddingHorizontal: space.xxl },
   centered: { flexGrow: 1, justifyContent: "center" },
-  inlineFooter: { gap: space.md, marginTop: space.md },
-  pinnedFooter: { paddingTop: space.sm },
+  hugging: { flexGrow: 0 },
+  footer: { paddingTop: space.sm },
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useId } from "react";
 import { StyleSheet, View } from "react-native";
-import { Defs, LinearGradient, RadialGradient, Rect, Stop, Svg } from "react-native-svg";
 import { wash } from "@/theme/tokens";
+import { Defs, LinearGradient, RadialGradient, Rect, Stop, Svg } from "./svg";
 
 /** The pastel ground behind every screen. It fills its parent. */
 export const Wash = memo(function Wash(): ReactNode {

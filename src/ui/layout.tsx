@@ -11,6 +11,11 @@ export function useWide(): boolean {
   return useWindowDimensions().width >= sizes.wide;
 }
 
+/** The smallest phones, where a button may have to do without its icon. */
+export function useTight(): boolean {
+  return useWindowDimensions().width < sizes.tight;
+}
+
 /** How many tiles fit across a page: fewer in a small window, or with large text. */
 export function useTileColumns(): number {
   const { width, fontScale } = useWindowDimensions();

@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, radius, space, type Tone, tones } from "@/theme/tokens";
 import { Announced } from "./Announced";
-import { Card } from "./Card";
-import { Icon, type IconName, IconWell } from "./Icon";
+import { Card, cardSurface } from "./Card";
+import { Icon, type IconName } from "./Icon";
 import { Inline } from "./layout";
 import { Text } from "./Text";
 
 interface Props {
   icon: IconName;
+  tone?: Tone;
   title: string;
   text?: string | null;
   /** What to do next. */
@@ -16,16 +17,10 @@ interface Props {
 }
 
 /** Something the parent should know before going on. */
-export function Notice({
-  icon,
-  tone = "warning",
-  title,
-  text,
-  children,
-}: Props & { tone?: Tone }): ReactNode {
+export function Notice({ icon, tone = "warning", title, text, children }: Props): ReactNode {
   const { text: ink, fill } = tones[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: fill }]}>
+    <View style={[tone === "neutral" ? cardSurface : { backgroundColor: fill }, styles.notice]}>
       <Icon name={icon} size={22} color={ink} />
       <View style={styles.words}>
         <Announced message={`${title}. ${text ?? ""}`}>
@@ -44,11 +39,14 @@ export function Notice({
   );
 }
 
-/** Stands where a list or a screen has nothing to show. */
-export function EmptyState({ icon, title, text, children }: Props): ReactNode {
+/** Stands where a list has nothing to show, or where one piece of news is the whole screen. */
+export function EmptyState({ icon, tone, title, text, children }: Props): ReactNode {
+  const { text: ink, fill } = tone ? tones[tone] : { text: colors.ink, fill: colors.badge };
   return (
     <Card style={styles.empty}>
-      <IconWell name={icon} />
+      <View style={[styles.badge, { backgroundColor: fill }]}>
+        <Icon name={icon} size={34} color={ink} />
+      </View>
       <Text variant="heading" headingLevel={2} centered>
         {title}
       </Text>
@@ -83,9 +81,10 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: "row", gap: space.md, padding: space.lg, borderRadius: radius.card - space.xs },
+  notice: { flexDirection: "row", gap: space.md, padding: space.lg, borderRadius: radius.card },
   words: { flex: 1, gap: space.md },
   empty: { alignItems: "center", paddingVertical: space.xxl, paddingHorizontal: space.xl },
+  badge: { padding: space.xl, borderRadius: radius.pill },
   emptyText: { maxWidth: 400 },
   spinner: { padding: space.xxl },
   track: {

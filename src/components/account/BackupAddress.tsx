@@ -17,6 +17,7 @@ import { Text } from "@/ui/Text";
 import { CodeStep } from "../auth/CodeStep";
 import { DeleteButton } from "../shell/DeleteButton";
 import { goBack } from "../shell/navigation";
+import { useOnLeave } from "../shell/useOnLeave";
 import { HoldNotice } from "./HoldNotice";
 
 export function BackupAddress(): ReactNode {
@@ -27,6 +28,7 @@ export function BackupAddress(): ReactNode {
   // A draft, because fetching the code from another app may take long enough to lock this one.
   const form = useDraftForm("/settings/backup", () => ({ address: "", challengeId: "" }));
   const { address, challengeId } = form.values;
+  useOnLeave(form.discard);
 
   async function sendCode() {
     const body = { address: readAddress(parseInput(backupFields, { address }).address, country) };
@@ -53,13 +55,9 @@ export function BackupAddress(): ReactNode {
   }
 
   const submit = form.submit(sendCode);
-  function leave() {
-    form.discard();
-    goBack("/settings");
-  }
 
   return (
-    <Screen title="Backup address" kicker="If you lose your phone" onBack={leave}>
+    <Screen title="Backup address" kicker="If you lose your phone" onBack={() => goBack("/settings")}>
       <Text color={colors.muted}>
         Your email may be out of reach when your phone is. A second address, such as a partner’s, can get your
         sign-in code instead. It opens nothing without your PIN.

@@ -1,5 +1,4 @@
 import { formatMoment } from "@domain/dates";
-import { countOf, dotted } from "@domain/text";
 import { router } from "expo-router";
 import { type ReactNode, useCallback } from "react";
 import { useHolder } from "@/state/contexts";
@@ -44,13 +43,13 @@ export function RecentAlerts(): ReactNode {
             />
           ) : (
             <List>
-              {items.map(({ id, kind, status, createdAt, deliveries }) => (
+              {items.map(({ id, kind, status, createdAt }) => (
                 <Row
                   key={id}
                   icon={KIND_ICONS[kind]}
                   tone={kind === "help" ? "bad" : "neutral"}
                   title={KIND_LABELS[kind]}
-                  subtitle={dotted(countOf(deliveries.length, "message"), formatMoment(createdAt, now))}
+                  subtitle={`Raised ${formatMoment(createdAt, now)}`}
                   chip={{ ...STATUS_LOOKS[status], icon: undefined }}
                   onPress={() => open(id)}
                 />

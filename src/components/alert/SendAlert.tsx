@@ -20,6 +20,7 @@ import { Screen } from "@/ui/Screen";
 import { Notice } from "@/ui/status";
 import { Text } from "@/ui/Text";
 import { goBack } from "../shell/navigation";
+import { useOnLeave } from "../shell/useOnLeave";
 import { LocationCard } from "./LocationCard";
 import { NobodyToAlert } from "./NobodyToAlert";
 
@@ -64,10 +65,8 @@ export function SendAlert({ kind }: { kind: "help" | "practice" }): ReactNode {
   const chosen = ticked.slice(0, MAX_RECIPIENTS);
   const room = messageRoom(account, { kind, message, ...describeFix(fix, clock.now()) }) - message.length;
 
-  function leave(go: () => void) {
-    form.discard();
-    go();
-  }
+  // The next emergency must start from the usual contacts and message.
+  useOnLeave(form.discard);
 
   const send = form.submit(async () => {
     if (chosen.length === 0) throw new ApiError("NO_RECIPIENTS", { message: "Choose at least one contact." });
@@ -78,7 +77,7 @@ export function SendAlert({ kind }: { kind: "help" | "practice" }): ReactNode {
       channels,
       contactIds: chosen.flat().map((contact) => contact.id),
     });
-    leave(() => router.replace(`/alerts/${id}`));
+    router.replace(`/alerts/${id}`);
   });
 
   const label = `Send ${isPractice ? "practice " : ""}to ${countOf(chosen.length, "contact")}`;
@@ -106,7 +105,7 @@ export function SendAlert({ kind }: { kind: "help" | "practice" }): ReactNode {
       title={isPractice ? "Practice alert" : "Send Alert"}
       kicker={isPractice ? "Not an emergency" : "Emergency"}
       closes
-      onBack={() => leave(goBack)}
+      onBack={() => goBack()}
       actions={
         !isPractice && (
           <IconButton

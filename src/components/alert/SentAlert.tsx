@@ -8,13 +8,14 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { useHolder } from "@/state/contexts";
 import { useNow } from "@/state/useNow";
+import { space } from "@/theme/tokens";
 import { Announced } from "@/ui/Announced";
 import { Button } from "@/ui/Button";
 import { List } from "@/ui/Card";
 import { Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { SectionLabel } from "@/ui/SectionLabel";
-import { Notice } from "@/ui/status";
+import { EmptyState, Notice } from "@/ui/status";
 import { KIND_LABELS, STATUS_LOOKS } from "./alertLooks";
 import { AlertMessage } from "./AlertMessage";
 import { ComposerButton } from "./ComposerButton";
@@ -30,13 +31,13 @@ interface Props {
 const SLOW_TEXT_MS = 10 * SECOND_MS;
 
 function describeReach({ deliveries, status }: Alert): string {
-  if (status === "sending") return "We keep trying the others";
+  if (status === "sending") return "We keep trying, even if you close the app";
   const reached = deliveries
     .filter((delivery) => delivery.status === "delivered")
     .map(({ contactId }) => contactId);
   const missed = new Set(deliveries.map(({ contactId }) => contactId).filter((id) => !reached.includes(id)));
   if (missed.size > 0) return `${countOf(missed.size, "contact")} got nothing. Call them.`;
-  return status === "sent" ? "Every contact was sent it" : "Each contact was sent at least one";
+  return status === "sent" ? "It has gone to every contact" : "Each contact was sent at least one";
 }
 
 /** An alert that the server has accepted, with each message's fate. */
@@ -97,9 +98,12 @@ export function SentAlert({ alert, family, onClose, onRaised }: Props): ReactNod
       onBack={onClose}
       footer={footer}
     >
-      <Announced message={tally}>
+      <Announced message={tally} style={{ gap: space.md }}>
+        {!family && (
+          <EmptyState icon={look.icon} tone={look.tone} title={tally} text={describeReach(alert)} />
+        )}
         <List>
-          <Row icon={look.icon} tone={look.tone} title={tally} subtitle={describeReach(alert)} />
+          {family && <Row icon={look.icon} tone={look.tone} title={tally} subtitle={describeReach(alert)} />}
           <AlertMessage text={alertText(sender, alert)} mapUrl={alert.mapUrl} />
         </List>
       </Announced>

@@ -3,14 +3,17 @@ import { alertText, mapUrl } from "@domain/alertText";
 import { formatMoment } from "@domain/dates";
 import type { Family } from "@domain/family";
 import { flaggedPeople } from "@domain/recipients";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
 import { contentOf, type OutgoingAlert } from "@/services/alerts/alertQueue";
 import { useApp, useHolder } from "@/state/contexts";
 import { useNow } from "@/state/useNow";
+import { colors } from "@/theme/tokens";
+import { Announced } from "@/ui/Announced";
 import { Button } from "@/ui/Button";
 import { List } from "@/ui/Card";
 import { Screen } from "@/ui/Screen";
-import { Notice, Spinner } from "@/ui/status";
+import { EmptyState } from "@/ui/status";
 import { AlertMessage } from "./AlertMessage";
 import { ComposerButton } from "./ComposerButton";
 
@@ -20,13 +23,35 @@ interface Props {
   onClose(): void;
 }
 
-const TITLES = {
-  locating: "Finding you",
-  sending: "Sending",
-  accepted: "Sending",
-  queued: "Alert queued",
-  failed: "Not sent",
-};
+function describe({ phase, error }: OutgoingAlert): { heading: string } & ComponentProps<typeof EmptyState> {
+  switch (phase) {
+    case "locating":
+      return {
+        heading: "Finding you",
+        icon: "navigate-outline",
+        title: "Waiting for your location",
+        text: "The alert goes within 10 seconds, with or without it.",
+      };
+    case "queued":
+      return {
+        heading: "Alert queued",
+        icon: "cloud-offline-outline",
+        tone: "warning",
+        title: "Keep the app open",
+        text: `${error ?? "Kinflare cannot be reached."} The alert goes by itself as soon as it can, for up to 24 hours.`,
+      };
+    case "failed":
+      return {
+        heading: "Not sent",
+        icon: "warning-outline",
+        tone: "bad",
+        title: "Nobody got this alert",
+        text: error,
+      };
+    default:
+      return { heading: "Sending", icon: "radio-outline", title: "Your alert is on its way" };
+  }
+}
 
 function numbersFor({ contactIds }: OutgoingAlert, family: Family | null): string[] {
   const contacts = family?.contacts ?? [];
@@ -41,7 +66,8 @@ export function WaitingAlert({ alert, family, onClose }: Props): ReactNode {
   const { dialogs } = useApp();
   const { alerts } = useHolder();
   const now = useNow();
-  const { id, phase, error } = alert;
+  const { id, phase } = alert;
+  const { heading, ...news } = describe(alert);
   const content = contentOf(alert, now);
   const text = alertText(family?.account ?? null, content);
 
@@ -78,34 +104,20 @@ export function WaitingAlert({ alert, family, onClose }: Props): ReactNode {
 
   return (
     <Screen
-      title={TITLES[phase]}
+      title={heading}
       kicker={formatMoment(alert.raisedAt, now)}
       closes
       onBack={onClose}
       footer={footer}
     >
-      {phase === "locating" && (
-        <Notice
-          icon="navigate-outline"
-          tone="neutral"
-          title="Waiting for your location"
-          text="The alert goes within 10 seconds, with or without it."
-        />
-      )}
-      {phase === "queued" && (
-        <Notice
-          icon="cloud-offline-outline"
-          title="Nobody has this alert yet"
-          text={`${error ?? "Kinflare cannot be reached."} Keep the app open: the alert goes by itself as soon as it can, for up to 24 hours.`}
-        />
-      )}
-      {phase === "failed" && (
-        <Notice icon="warning-outline" tone="bad" title="Nobody got this alert" text={error} />
-      )}
+      <Announced message={news.title}>
+        <EmptyState {...news}>
+          {!news.tone && <ActivityIndicator aria-hidden color={colors.action} />}
+        </EmptyState>
+      </Announced>
       <List>
         <AlertMessage text={text} mapUrl={mapUrl(content)} />
       </List>
-      {(phase === "locating" || phase === "sending") && <Spinner label={TITLES[phase]} />}
     </Screen>
   );
 }

@@ -29,13 +29,15 @@ export function AuthPage({ title, kicker, text, onBack, footer, children }: Prop
       layout="centered"
       footer={footer ? <Column style={styles.narrow}>{footer}</Column> : null}
     >
+      {onBack && (
+        <View style={styles.back}>
+          <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+        </View>
+      )}
       <Column style={styles.narrow}>
         {(!isShort || onBack) && (
           <View style={styles.top}>
             <Mark size={isShort ? 44 : kicker ? 72 : 52} />
-            <View style={styles.back}>
-              {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
-            </View>
           </View>
         )}
         {kicker ? (
@@ -59,7 +61,7 @@ export function AuthPage({ title, kicker, text, onBack, footer, children }: Prop
 
 const styles = StyleSheet.create({
   narrow: { width: "100%", maxWidth: 420, alignSelf: "center" },
-  top: { alignItems: "center", justifyContent: "center" },
-  back: { position: "absolute", left: 0 },
+  top: { alignItems: "center" },
+  back: { position: "absolute", top: space.xl, left: space.xl, zIndex: 1 },
   text: { marginBottom: space.sm },
 });

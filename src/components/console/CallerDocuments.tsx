@@ -7,7 +7,7 @@ import type { Backend } from "@/services/api/backend";
 import { useOpenFile } from "@/state/useFileUri";
 import { Button, IconButton } from "@/ui/Button";
 import { List } from "@/ui/Card";
-import { Column, Inline } from "@/ui/layout";
+import { Column, Inline, useWide } from "@/ui/layout";
 import { Row } from "@/ui/Row";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { EmptyState } from "@/ui/status";
@@ -27,6 +27,7 @@ interface ListProps {
 
 /** With icons rather than previews, because every look at a document is logged for its holder. */
 export function CallerDocuments({ documents, chosenIds, onChoose, onView }: ListProps): ReactNode {
+  const wide = useWide();
   if (documents.length === 0)
     return (
       <EmptyState
@@ -43,7 +44,7 @@ export function CallerDocuments({ documents, chosenIds, onChoose, onView }: List
     return (
       <Row
         key={id}
-        icon={CATEGORY_ICONS[category]}
+        icon={wide ? CATEGORY_ICONS[category] : undefined}
         title={title}
         subtitle={dotted(CATEGORY_LABELS[category], !held && describeSides(document))}
         chip={held ? HELD_CHIP : null}

@@ -2,7 +2,7 @@ import { type Call, type SendChannel, sendFields } from "@domain/assistant";
 import { ApiError, invalidField, parseInput } from "@domain/errors";
 import { formatPhone } from "@domain/phone";
 import { countOf } from "@domain/text";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useState } from "react";
 import type { Backend } from "@/services/api/backend";
 import { newId } from "@/services/ids";
 import { useApp } from "@/state/contexts";
@@ -33,17 +33,17 @@ export function SendForm({ backend, call, documentIds, onSettled }: Props): Reac
   const form = useForm({ channel: "email" as SendChannel, destination: "", readBack: false });
   const { channel, destination, readBack } = form.values;
   /** The same send keeps its id until it is answered, so that trying again cannot send it twice. */
-  const unanswered = useRef(new Map<string, string>());
+  const [unanswered] = useState(() => new Map<string, string>());
 
   const send = form.submit(async () => {
     const request = JSON.stringify([channel, destination, documentIds]);
-    const id = unanswered.current.get(request) ?? newId(device.crypto);
+    const id = unanswered.get(request) ?? newId(device.crypto);
     const body = parseInput(sendFields, { id, documentIds, channel, destination });
     if (!readBack) throw invalidField("readBack", "Read the destination back to the caller first.");
 
-    unanswered.current.set(request, id);
+    unanswered.set(request, id);
     const action = await backend.call("console.send", { params: { id: call.id }, body }).finally(onSettled);
-    if (action.status !== "sending") unanswered.current.delete(request);
+    if (action.status !== "sending") unanswered.delete(request);
     if (action.status !== "sent")
       throw new ApiError("UNAVAILABLE", {
         message: action.error ?? "It is still being sent. Press again in a moment to check.",

@@ -120,7 +120,7 @@ export function ContactForm({ memberId, contact }: { memberId: string; contact?:
             icon="radio-outline"
             tone="bad"
             title="Gets alerts"
-            subtitle="Chosen for you when you send one"
+            subtitle="Ticked when you send one"
             checked={alertDefault}
             onPress={() => form.set({ alertDefault: !alertDefault })}
           />

@@ -67,7 +67,7 @@ export function HomeScreen(): ReactNode {
         <EmptyState
           icon="people-outline"
           title="Add your first family member"
-          text="Then add their emergency contacts. Until you do, an alert has nobody to go to."
+          text="Then add their emergency contacts: without one, nobody would get your alert."
         >
           <Button icon="add" label="Add member" onPress={() => router.push("/members/new")} />
         </EmptyState>

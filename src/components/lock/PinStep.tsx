@@ -13,7 +13,7 @@ interface Props extends AuthFrame {
   text?: string | null;
   submitLabel?: string;
   /** What it throws is shown under the dots. */
-  onPin(pin: string): Promise<unknown> | void;
+  onPin(pin: string): Promise<unknown>;
   children?: ReactNode;
 }
 

@@ -1,7 +1,7 @@
 import { toInstant } from "@domain/clock";
 import { CATEGORY_LABELS } from "@domain/labels";
 import { CATEGORIES, type DocumentSummary } from "@domain/records";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 import { newId } from "@/services/ids";
 import { useApp, useFamily } from "@/state/contexts";
@@ -34,6 +34,7 @@ export function DocumentForm({
     () => documentValues(document ?? { id: newId(device.crypto), memberId }),
   );
   const saveEdits = useSaveEdits(form);
+  const screensBelow = useNavigation().getState()?.index ?? 0;
   const secrets = useDocumentSecrets(document);
   const { front, back } = form.values;
   const locker = `/members/${memberId}?tab=locker`;
@@ -54,6 +55,11 @@ export function DocumentForm({
     if (form.hasChanges()) await saveEdits(edit);
     goBack(locker);
   });
+
+  function leaveViewerToo() {
+    if (screensBelow >= 2) router.dismiss(2);
+    else router.replace(locker);
+  }
 
   return (
     <FormScreen
@@ -76,9 +82,7 @@ export function DocumentForm({
           name={document.title}
           consequence="It goes from every device, with its pictures. This cannot be undone."
           onDelete={() =>
-            saveEdits({ kind: "documents", action: "delete", record: document }).then(() =>
-              router.dismissTo("/locker"),
-            )
+            saveEdits({ kind: "documents", action: "delete", record: document }).then(leaveViewerToo)
           }
         />
       )}

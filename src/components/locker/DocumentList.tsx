@@ -8,10 +8,9 @@ import { useFamily } from "@/state/contexts";
 import { useAction } from "@/state/useAction";
 import type { Paged } from "@/state/usePaged";
 import { useTakeaway } from "@/state/useTakeaway";
-import { colors, radius, sizes, space } from "@/theme/tokens";
+import { radius, sizes, space, tones } from "@/theme/tokens";
 import { IconButton } from "@/ui/Button";
 import { cardSurface, List } from "@/ui/Card";
-import { Chip } from "@/ui/Chip";
 import { Grid } from "@/ui/layout";
 import { Row } from "@/ui/Row";
 import { SectionLabel } from "@/ui/SectionLabel";
@@ -82,12 +81,12 @@ const DocumentTile = memo(function DocumentTile(props: ItemProps): ReactNode {
         <View style={styles.words}>
           <Text variant="strong">{document.title}</Text>
           <Text variant="secondary">{subtitle}</Text>
+          {chip && (
+            <Text variant="label" color={tones[chip.tone ?? "neutral"].text}>
+              {chip.text}
+            </Text>
+          )}
         </View>
-        {chip && (
-          <View style={styles.chip}>
-            <Chip {...chip} />
-          </View>
-        )}
       </Touchable>
       {document.fileKeys.length > 0 && (
         <View style={styles.download}>
@@ -159,12 +158,5 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   tile: { gap: space.sm, padding: 10, paddingBottom: space.md, borderRadius: radius.card },
   words: { paddingLeft: 6, paddingRight: sizes.target - space.sm },
-  chip: {
-    position: "absolute",
-    top: space.lg,
-    right: space.lg,
-    borderRadius: radius.pill,
-    backgroundColor: colors.white,
-  },
   download: { position: "absolute", right: space.xs, bottom: 10 },
 });

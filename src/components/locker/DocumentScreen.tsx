@@ -12,6 +12,7 @@ import { useTakeaway } from "@/state/useTakeaway";
 import { space } from "@/theme/tokens";
 import { Button, IconButton } from "@/ui/Button";
 import { cardSurface, Divided } from "@/ui/Card";
+import { Chip } from "@/ui/Chip";
 import { Column, useWide } from "@/ui/layout";
 import { FactRow, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
@@ -33,7 +34,7 @@ function Details({ document, side }: { document: DocumentSummary; side: number }
   const { saveDocument } = useTakeaway();
   const download = useAction(() => saveDocument(family, document, side));
   const { number, notes, unreachable } = useDocumentSecrets(document);
-  const { chip, onPhone } = useDocumentStatus(document);
+  const { chip, pending, onPhone } = useDocumentStatus(document);
   const { fileKeys, expiry, sizeBytes } = document;
   const verb = phone ? "Share" : "Download";
 
@@ -42,7 +43,7 @@ function Details({ document, side }: { document: DocumentSummary; side: number }
       <Row
         title={describeSides(document)}
         subtitle={dotted(sizeBytes > 0 && formatBytes(sizeBytes), onPhone && "on this phone")}
-        chip={chip}
+        chip={pending ? chip : null}
       >
         {fileKeys.length > 0 && (
           <Button
@@ -60,7 +61,11 @@ function Details({ document, side }: { document: DocumentSummary; side: number }
         ) : (
           <FactRow label="Number" value={unreachable ? "Needs a connection" : "Loading"} />
         ))}
-      {expiry && <FactRow label="Expiry" value={formatDate(expiry)} />}
+      {expiry && (
+        <FactRow label="Expiry" value={formatDate(expiry)}>
+          {chip && !pending && <Chip {...chip} />}
+        </FactRow>
+      )}
       {notes &&
         (document.notes ? (
           <FactRow label="Notes" value={notes} />

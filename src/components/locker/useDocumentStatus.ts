@@ -8,6 +8,7 @@ import { HELD_CHIP } from "../account/HoldNotice";
 interface DocumentStatus {
   /** The one thing about it that most needs saying. */
   chip: ChipProps | null;
+  pending: boolean;
   /** It opens with no signal. */
   onPhone: boolean;
 }
@@ -41,5 +42,5 @@ export function useDocumentStatus({ fileKeys, expiry, held }: DocumentSummary): 
     );
   }
 
-  return { chip: chip(), onPhone: device.phone !== null && stored && !pending };
+  return { chip: chip(), pending, onPhone: device.phone !== null && stored && !pending };
 }

@@ -51,17 +51,19 @@ export function MemberForm({ profile }: { profile?: Profile }): ReactNode {
 
   return (
     <FormScreen
-      title={profile ? "Edit profile" : "Add member"}
+      title={profile ? "Edit profile" : `Add a ${kind}`}
       kicker={profile?.member.name ?? "Only the name is needed"}
       parent={profile ? detail : "/"}
       form={form}
       onSave={save}
     >
-      <Segmented
-        label="Kind"
-        options={kinds.map((value) => ({ value, label: KIND_LABELS[value] }))}
-        {...form.field("kind")}
-      />
+      {kinds.some((other) => other !== kind) && (
+        <Segmented
+          label="Kind"
+          options={kinds.map((value) => ({ value, label: KIND_LABELS[value] }))}
+          {...form.field("kind")}
+        />
+      )}
       <PhotoPicker form={form} />
       <Field label="Name" keyboard="name" onSubmit={save} {...form.field("name")} />
       <DateField label="Date of birth" {...form.field("dateOfBirth")} />

@@ -11,7 +11,7 @@ import { useTakeaway } from "@/state/useTakeaway";
 import { space } from "@/theme/tokens";
 import { Button, type ButtonLook, IconButton } from "@/ui/Button";
 import { Title } from "@/ui/Header";
-import { Inline, useWide } from "@/ui/layout";
+import { Inline, useTight, useWide } from "@/ui/layout";
 import { Text } from "@/ui/Text";
 import { goBack } from "../shell/navigation";
 import { MemberAvatar } from "./MemberAvatar";
@@ -41,6 +41,7 @@ export function PrintSheetButton({
 
 export function MemberHeader({ member }: { member: Member }): ReactNode {
   const wide = useWide();
+  const tight = useTight();
   const { id, name, dateOfBirth } = member;
   const age = dotted(formatAge(member, useNow()), dateOfBirth && `born ${formatDate(dateOfBirth)}`);
 
@@ -57,7 +58,7 @@ export function MemberHeader({ member }: { member: Member }): ReactNode {
     <Button
       look="quiet"
       size="compact"
-      icon="medkit-outline"
+      icon={tight ? undefined : "medkit-outline"}
       label="Responder view"
       onPress={() => router.push(`/members/${id}/responder`)}
     />
@@ -84,7 +85,7 @@ export function MemberHeader({ member }: { member: Member }): ReactNode {
   }
   return (
     <>
-      <Inline gap={space.xs + 1}>
+      <Inline>
         <IconButton icon="chevron-back" label="Back" onPress={() => goBack()} />
         <View style={styles.end}>{responder}</View>
         {edit}

@@ -4,7 +4,7 @@ import type { MemberValues } from "@/state/forms/memberForm";
 import type { DraftForm } from "@/state/forms/useForm";
 import { space } from "@/theme/tokens";
 import { Button, IconButton } from "@/ui/Button";
-import { Inline } from "@/ui/layout";
+import { Inline, useTight } from "@/ui/layout";
 import { useAttach } from "../locker/useAttach";
 import { MemberAvatar } from "./MemberAvatar";
 
@@ -15,7 +15,11 @@ export function PhotoPicker({ form }: { form: DraftForm<MemberValues> }): ReactN
   return (
     <>
       <Inline gap={space.lg}>
-        <MemberAvatar member={form.values} size={96} newPhoto={form.files[photoKey ?? ""]} />
+        <MemberAvatar
+          member={form.values}
+          size={useTight() ? 72 : 96}
+          newPhoto={form.files[photoKey ?? ""]}
+        />
         <Inline style={{ flex: 1 }}>
           {phone && (
             <Button

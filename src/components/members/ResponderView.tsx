@@ -1,6 +1,6 @@
 import { formatAge, formatDate } from "@domain/dates";
 import type { Profile } from "@domain/family";
-import { CARE_LABELS, HEALTH_HEADINGS, NONE_RECORDED, spellBloodType } from "@domain/labels";
+import { CARE_LABELS, firstName, HEALTH_HEADINGS, NONE_RECORDED, spellBloodType } from "@domain/labels";
 import { formatPhone } from "@domain/phone";
 import type { HealthType } from "@domain/records";
 import { dotted } from "@domain/text";
@@ -86,7 +86,7 @@ export function ResponderView({ member, healthItems, contacts }: Profile): React
         <Button
           size="large"
           icon="call"
-          label={`Call ${toCall.name}`}
+          label={`Call ${toCall.name.length > 20 ? firstName(toCall.name) : toCall.name}`}
           onPress={() => dial(toCall.phone ?? "")}
         />
       )}

@@ -49,7 +49,8 @@ export function MembershipScreen(): ReactNode {
   const { billing } = useHolder();
   const { title, chip, detail } = useMembershipWording();
   const [chosen, setChosen] = useState<Plan>(useMembership().plan ?? "yearly");
-  const prices = useRemote(useCallback(async () => billing?.getStatus(), [billing])).value?.prices;
+  const readStatus = useCallback(async () => billing?.getStatus(), [billing]);
+  const prices = useRemote(readStatus).value?.prices;
 
   return (
     <Screen

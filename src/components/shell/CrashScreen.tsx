@@ -1,30 +1,24 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { useStore } from "zustand";
-import { HolderContext, useApp } from "@/state/contexts";
+import { useApp } from "@/state/contexts";
 import { Button } from "@/ui/Button";
-import { QuickAlert } from "../alert/QuickAlert";
 import { AuthPage } from "../auth/AuthPage";
 
-/** The services live outside React, so an alert can still be sent when a screen has failed. */
-export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
-  const { auth, reportCrash } = useApp();
-  const holder = useStore(auth.store, (state) => state.holder);
+export function CrashScreen({
+  error,
+  retry,
+  footer,
+}: ErrorBoundaryProps & { footer?: ReactNode }): ReactNode {
+  const { device, reportCrash } = useApp();
   useEffect(() => reportCrash?.(error), [error, reportCrash]);
-
-  const page = (footer?: ReactNode) => (
+  const advice = device.tab ? " If it happens again, reload the page." : "";
+  return (
     <AuthPage
       title="Something went wrong"
-      text="This screen could not be shown. Everything you saved is safe."
+      text={`This screen could not be shown. Everything you saved is safe.${advice}`}
       footer={footer}
     >
       <Button label="Try again" onPress={retry} />
     </AuthPage>
-  );
-  if (!holder) return page();
-  return (
-    <HolderContext value={holder}>
-      <QuickAlert>{page}</QuickAlert>
-    </HolderContext>
   );
 }

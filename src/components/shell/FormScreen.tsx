@@ -7,6 +7,7 @@ import { Button } from "@/ui/Button";
 import { ErrorText } from "@/ui/FieldFrame";
 import { Screen } from "@/ui/Screen";
 import { goBack } from "./navigation";
+import { useOnLeave } from "./useOnLeave";
 
 interface Props {
   title: string;
@@ -29,7 +30,7 @@ export function FormScreen({
   onSave,
   children,
 }: Props): ReactNode {
-  const { dialogs } = useApp();
+  const { dialogs, toasts } = useApp();
   const navigation = useNavigation();
 
   usePreventRemove(form.hasChanges(), async ({ data }) => {
@@ -43,6 +44,9 @@ export function FormScreen({
     form.discard();
     navigation.dispatch(data.action);
   });
+
+  // The sidebar and a browser's Back button cannot be held up by a question.
+  useOnLeave(() => form.hasChanges() && toasts.problem("Not saved yet. The form keeps what you typed."));
 
   const footer = (
     <>

@@ -8,6 +8,7 @@ import { Underneath, useWide } from "@/ui/layout";
 import { SurroundContext } from "@/ui/Screen";
 import { Wash } from "@/ui/Wash";
 import { LockCover } from "../lock/LockCover";
+import { AlertingBoundary } from "./AlertingBoundary";
 import { Sidebar } from "./Sidebar";
 
 /** Around a signed-in parent's navigator: the sidebar in a wide window, and the lock over both. */
@@ -22,20 +23,22 @@ export function HolderShell({ holder, children }: { holder: Holder; children: Re
 
   return (
     <HolderContext value={holder}>
-      <Underneath covered={locked}>
-        <View style={styles.shell}>
-          {wide && <Wash />}
-          {wide && !locked && <Sidebar />}
-          <View style={styles.pages}>
-            <SurroundContext value={wide ? "sidebar" : null}>{children}</SurroundContext>
+      <AlertingBoundary>
+        <Underneath covered={locked}>
+          <View style={styles.shell}>
+            {wide && <Wash />}
+            {wide && !locked && <Sidebar />}
+            <View style={styles.pages}>
+              <SurroundContext value={wide ? "sidebar" : null}>{children}</SurroundContext>
+            </View>
           </View>
-        </View>
-      </Underneath>
-      {locked && (
-        <View style={StyleSheet.absoluteFill}>
-          <LockCover />
-        </View>
-      )}
+        </Underneath>
+        {locked && (
+          <View style={StyleSheet.absoluteFill}>
+            <LockCover />
+          </View>
+        )}
+      </AlertingBoundary>
     </HolderContext>
   );
 }

@@ -65,7 +65,9 @@ test("any text is at most 320 characters, and only its message is ever shortened
       const message = singleLine(content.message);
       expect(text.length).toBeLessThanOrEqual(320);
       expect(
-        text.isWellFormed() && text.includes(name) && text.endsWith(`${sender.phone}) ${mapUrl(content)}`),
+        text.isWellFormed() &&
+          text.includes(`${name} (call ${sender.phone})`) &&
+          text.endsWith(mapUrl(content)),
       ).toBe(true);
       if (message.length <= messageRoom(sender, content)) expect(text).toContain(message);
     }),

@@ -9,7 +9,8 @@ const SERVER = fileURLToPath(new URL("../server", import.meta.url));
  */
 export async function buildServer(outDir = `${SERVER}/dist`): Promise<void> {
   await build({
-    entryPoints: [`${SERVER}/src/index.ts`, `${SERVER}/src/admin.ts`],
+    entryPoints: ["index.ts", "admin.ts", "delivery/faxWorker.js"].map((entry) => `${SERVER}/src/${entry}`),
+    entryNames: "[name]",
     outdir: outDir,
     bundle: true,
     packages: "external",

@@ -1,10 +1,11 @@
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
-import Fastify, { type FastifyInstance } from "fastify";
+import Fastify, { type FastifyInstance, LogController } from "fastify";
 import { HOUR_MS, MINUTE_MS } from "@domain/clock";
 import { ApiError } from "@domain/errors";
 import { MAX_JSON_BODY_BYTES } from "@domain/limits";
 import type { Context } from "./context";
+import { logRequest } from "./lib/logging";
 import { sendRefusal } from "./lib/refusals";
 import { registerApi } from "./routes";
 import { isPageRequest, registerWebApp, securityHeaders } from "./routes/webApp";
@@ -14,6 +15,7 @@ export async function buildApp(context: Context, webDir?: string): Promise<Fasti
   const { TRUST_PROXY } = context.config;
   const app = Fastify({
     loggerInstance: context.log,
+    logController: new LogController({ disableRequestLogging: true }),
     // `true` trusts the nearest proxy only. Beyond it, the header says whatever the caller likes.
     trustProxy: TRUST_PROXY === true ? (_address, hop) => hop === 0 : TRUST_PROXY,
     bodyLimit: MAX_JSON_BODY_BYTES,
@@ -29,6 +31,12 @@ export async function buildApp(context: Context, webDir?: string): Promise<Fasti
     if (!Number(headers["content-length"]) && !headers["transfer-encoding"]) delete headers["content-type"];
     done();
   });
+  // A shutdown would otherwise wait on the connections of the requests that it let finish.
+  app.addHook("onSend", (_request, reply, _payload, done) => {
+    if (!app.server.listening) reply.header("connection", "close");
+    done();
+  });
+  app.addHook("onResponse", logRequest);
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler((request, reply) => {
     if (webDir && isPageRequest(request)) return reply.sendFile("index.html");

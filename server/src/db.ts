@@ -46,15 +46,16 @@ export function createPool(connectionString: string, max: number): Pool {
 }
 
 const QUERY_TIMEOUT_MS = 30 * SECOND_MS;
-const statementNames = new Map<string, string>();
+const statements = new Map<string, { name: string; keys?: string[] }>();
 const camelCase = (column: string) => column.replace(/_(.)/g, (_match, next: string) => next.toUpperCase());
 
 /** Runs a prepared statement, and gives its rows with camelCase keys. `text` never holds a value. */
 export async function query<Row = never>(db: Db, text: string, values: unknown[] = []): Promise<Row[]> {
-  if (!statementNames.has(text)) statementNames.set(text, `kinflare_${statementNames.size}`);
-  const statement = { name: statementNames.get(text), text, values, query_timeout: QUERY_TIMEOUT_MS };
-  const { fields, rows } = await db.query({ ...statement, rowMode: "array" }).catch(rethrow);
-  const keys = fields.map(({ name }) => camelCase(name));
+  const statement = statements.get(text) ?? { name: `kinflare_${statements.size}` };
+  statements.set(text, statement);
+  const config = { name: statement.name, text, values, rowMode: "array", query_timeout: QUERY_TIMEOUT_MS };
+  const { fields, rows } = await db.query(config).catch(rethrow);
+  const keys = (statement.keys ??= fields.map(({ name }) => camelCase(name)));
   return rows.map((cells) => {
     const row: Record<string, unknown> = {};
     keys.forEach((key, index) => (row[key] = cells[index]));

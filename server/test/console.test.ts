@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { describe, expect, test } from "vitest";
-import { MINUTE_MS } from "@domain/clock";
+import { MINUTE_MS, SECOND_MS } from "@domain/clock";
 import { readCommand } from "../src/services/adminCommands";
 import {
   addDocument,
@@ -12,6 +12,7 @@ import {
   pdf,
   pdfOfSize,
   picture,
+  soon,
   startTestServer,
   tally,
   times,
@@ -200,6 +201,17 @@ describe("a send", () => {
     expect(inbox.find({ since })).toEqual([]);
   });
 
+  test("of a PDF that takes a minute to read holds nothing else up, and is given up", async () => {
+    const { add, send } = await startCall();
+    const sending = send(
+      [await add({}, [Buffer.concat([pdfOfSize(9), randomBytes(14e6)])])],
+      "fax",
+      "202 555 0148",
+    );
+    const afterAWhile = () => Promise.race([sending, server.pass(12 * SECOND_MS)]);
+    await soon(afterAWhile).toMatchObject({ status: "failed", error: expect.stringContaining("too long") });
+  });
+
   test("goes to one real destination, or is refused at that field", async () => {
     const { add, send } = await startCall();
     const documents = [await add()];
@@ -218,7 +230,7 @@ describe("a send", () => {
     const documents = [await add()];
     server.mail.setState("silent");
     const sending = send(documents, "email", newEmail());
-    await expect.poll(async () => (await actionsOf(holder))[0].status, { timeout: 30_000 }).toBe("sending");
+    await soon(async () => (await actionsOf(holder))[0].status).toBe("sending");
     await server.pass(10 * MINUTE_MS);
     expect((await actionsOf(holder))[0]).toMatchObject({
       status: "failed",

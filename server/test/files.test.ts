@@ -16,6 +16,7 @@ import {
   pdf,
   pdfOfSize,
   picture,
+  soon,
   startTestServer,
   tally,
   times,
@@ -75,9 +76,9 @@ describe("an upload", () => {
     upload.write('--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
     upload.write(pdfOfSize(500_000));
     const strays = async () => (await server.sql("SELECT FROM stray_files")).length;
-    await expect.poll(strays, { timeout: 30_000 }).toBe(1);
+    await soon(strays).toBe(1);
     upload.destroy();
-    await expect.poll(strays, { timeout: 30_000 }).toBe(0);
+    await soon(strays).toBe(0);
     expect(await storedNames()).toHaveLength(length);
   });
 

@@ -9,7 +9,7 @@ import { dropConnections } from "../../dev/server/database";
 import { BUILT_SERVER, startServerProcess } from "../../dev/server/serverProcess";
 import { createThrowawayStorage, serverSettings, startGateways } from "../../dev/server/surroundings";
 import { buildServer } from "../../scripts/buildServer";
-import { addMember, alertBody, newEmail, newPhone, outcome, PIN, tally, times } from "./support";
+import { addMember, alertBody, newEmail, newPhone, outcome, PIN, soon, tally, times } from "./support";
 
 // The production build, in processes of its own, on the real clock.
 
@@ -17,7 +17,6 @@ const [storage, gateways] = await Promise.all([createThrowawayStorage(), startGa
 const { inbox, mail } = gateways;
 const settings = { ...serverSettings(storage, gateways), DATABASE_CONNECTIONS: "4" };
 const running = [];
-const soon = (read) => expect.poll(read, { timeout: 45_000 });
 
 afterEach(async () => {
   await Promise.all(running.splice(0).map((server) => server.stop("SIGKILL")));
@@ -63,6 +62,7 @@ test("two servers start at once on an empty database, and send each message once
   const send = (number) => servers[number % 2].as(api).call("alerts.send", numbered(number));
 
   await Promise.all(times(10, send));
+  await soon(() => statusesAt(api)).toEqual(["sent"]);
   // These are left in the outbox, for both servers to compete for.
   mail.setState("down");
   await Promise.all(times(20, (number) => send(10 + number)));
@@ -98,6 +98,21 @@ test("after kill -9 with 50 alerts accepted and the mail server not answering, e
   const successor = await start();
   await soon(() => statusesAt(successor.as(api))).toEqual(["sent"]);
   expect(received().map((numbers) => [...new Set(numbers)])).toEqual(eachGets(50));
+});
+
+test("on SIGTERM a server answers the alert in hand, and leaves what it could not send to the next", async () => {
+  const leaving = await start();
+  const { api, received } = await newFamily(leaving);
+  mail.setState("silent");
+  const answer = api.call("alerts.send", numbered(0));
+  await soon(() => received()[2]).toEqual([0]);
+  const stopped = leaving.stop();
+  mail.setState("down");
+  expect([(await answer).status, await stopped]).toEqual(["sending", 0]);
+
+  mail.setState("up");
+  await start();
+  await soon(received).toEqual(eachGets(1));
 });
 
 test("dropped database connections give no 500 and no crash, and no alert is lost or doubled", async () => {

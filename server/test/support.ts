@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import sharp from "sharp";
-import { afterAll, afterEach } from "vitest";
+import { afterAll, afterEach, expect } from "vitest";
 import { type ApiClient, signIn, signUp } from "../../dev/server/apiClient";
 import { waitForCode } from "../../dev/server/inbox";
 import { writeLeaflet } from "../../dev/server/sampleDocuments";
@@ -17,6 +17,9 @@ export const newEmail = (name = "parent") => `${name}${++serial}@example.org`;
 export const newPhone = () => `+1202555${String(1000 + ++serial)}`;
 export const times = <Item>(count: number, make: (index: number) => Item) =>
   Array.from({ length: count }, (_, index) => make(index));
+
+/** Expects something of work that goes on in the background, as soon as it holds. */
+export const soon = (read: () => unknown) => expect.poll(read, { timeout: 45_000, interval: 20 });
 
 /** "ok", or the code of the refusal. */
 export const outcome = (call: Promise<unknown>) =>

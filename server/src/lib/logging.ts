@@ -1,4 +1,4 @@
-import type { FastifyBaseLogger, FastifyRequest } from "fastify";
+import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from "fastify";
 import { type DestinationStream, pino } from "pino";
 
 export type Log = FastifyBaseLogger;
@@ -19,11 +19,13 @@ function describeError(error: unknown): object {
   };
 }
 
-/** JSON lines that name a request by its route's pattern, never by its address, caller or body. */
 export function createLog(stream?: LogStream): Log {
-  const serializers = {
-    err: describeError,
-    req: ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions.url }),
-  };
-  return pino({ serializers }, stream);
+  return pino({ serializers: { err: describeError } }, stream);
+}
+
+/** Names a request by its route's pattern. Fastify's own lines would give its address and its caller. */
+export function logRequest(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  const route = `${request.method} ${request.routeOptions.url ?? "unknown"}`;
+  request.log.info({ route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, "request");
+  done();
 }

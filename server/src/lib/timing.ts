@@ -4,11 +4,17 @@ export function pause(clock: Clock, delayMs: number): Promise<void> {
   return new Promise((resolve) => clock.after(delayMs, resolve));
 }
 
-/** Waits for `work`, but no longer than `limitMs`. The work itself goes on. */
-export async function waitAtMost(clock: Clock, limitMs: number, work: Promise<unknown>): Promise<void> {
+/** The result of `work`, or undefined after `limitMs`. The work itself goes on. */
+export function waitAtMost<Result>(
+  clock: Clock,
+  limitMs: number,
+  work: Promise<Result>,
+): Promise<Result | undefined> {
   let cancel: Cancel | undefined;
-  const timeUp = new Promise<void>((resolve) => (cancel = clock.after(limitMs, resolve)));
-  await Promise.race([work, timeUp]).finally(cancel);
+  const timeUp = new Promise<undefined>(
+    (resolve) => (cancel = clock.after(limitMs, () => resolve(undefined))),
+  );
+  return Promise.race([work, timeUp]).finally(cancel);
 }
 
 export interface Routine {

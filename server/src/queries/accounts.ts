@@ -10,7 +10,7 @@ export interface AccountRow extends Account, Membership {
   pinVersion: number;
   pinResetAt: string | null;
   pinHashBeforeReset: string | null;
-  revision: number;
+  revision: string;
 }
 
 export type AccountDetails = Pick<Account, "name" | "country" | "phone">;
@@ -47,7 +47,7 @@ export function lockAccount(db: Db, id: string): Promise<AccountRow> {
 
 /** `lockAccount` for a change to its records. */
 export function reviseAccount(db: Db, id: string): Promise<AccountRow> {
-  return updateAccount(db, id, "revision = revision + 1");
+  return updateAccount(db, id, "revision = DEFAULT");
 }
 
 export function saveDetails(

@@ -1,3 +1,4 @@
+import { Readable } from "node:stream";
 import contentDisposition from "content-disposition";
 import type { FastifyInstance, FastifyReply } from "fastify";
 import { parseInput } from "@domain/errors";
@@ -38,6 +39,8 @@ function createHandlers(context: Context, alertContext: Context): Handlers {
 }
 
 function sendDownload(reply: FastifyReply, { name, mime, sizeBytes, content }: Download) {
+  if (content instanceof Readable)
+    content.on("error", (err) => reply.log.error({ err }, "a download broke off"));
   // The plain name is kept to ASCII: Node would garble Latin-1 in this header.
   const disposition = contentDisposition(name, { fallback: name.replace(/[^ -~]/g, "_") });
   return reply

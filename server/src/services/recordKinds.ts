@@ -73,18 +73,24 @@ const unsealText = ({ key }: Vault, place: string, sealed: string) =>
   unseal(key, place, Buffer.from(sealed, "base64")).toString();
 const same = <Value>(value: Value): Value => value;
 
-function openDocument(
-  { sealedNumber, sealedNotes, ...row }: RowOf<"documents">,
-  vault: Vault,
-  { withNumber = true } = {},
-): LockerDocument {
+function openDocument(row: RowOf<"documents">, vault: Vault, { withNumber = true } = {}): LockerDocument {
   const open = (field: string, sealed: string | null) =>
     sealed && unsealText(vault, `document ${row.id} ${field}`, sealed);
+  // Field by field: a rest and a spread here are the slowest step in reading a family.
   const document = {
-    ...row,
-    hasNumber: sealedNumber !== null,
-    number: withNumber ? open("number", sealedNumber) : null,
-    notes: open("notes", sealedNotes),
+    id: row.id,
+    memberId: row.memberId,
+    title: row.title,
+    category: row.category,
+    expiry: row.expiry,
+    fileKeys: row.fileKeys,
+    mime: row.mime,
+    sizeBytes: row.sizeBytes,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+    hasNumber: row.sealedNumber !== null,
+    number: withNumber ? open("number", row.sealedNumber) : null,
+    notes: open("notes", row.sealedNotes),
     held: false,
   };
   return isPaymentCard(row) && holdCovers(vault.account, row, vault.now) ? closeDocument(document) : document;

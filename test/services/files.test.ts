@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from "@domain/clock";
 import { describe, expect, test } from "vitest";
-import { deletion, documentForm, fileOf, healthForm, memberForm, textOf } from "../edits";
+import { deletion, documentForm, fileOf, healthForm, textOf } from "../edits";
 import { startFamily } from "../world";
 
 const card = (memberId, typed = {}) =>

@@ -104,6 +104,13 @@ describe("counting wrong PINs", () => {
     expect(await phone.enter()).toBe("opened");
   });
 
+  test("three slips whose answers are lost do not add up to a lockout", async () => {
+    const { phone } = await lockedPhone("lost answer");
+    await phone.enterWrong(3);
+    await phone.goOnline();
+    expect([await phone.enter(), phone.locked]).toEqual(["opened", false]);
+  });
+
   test("guesses at the PIN asked for inside the app are not given again offline", async () => {
     const { phone } = await startFamily();
     for (let tries = 0; tries < 5; tries++) await codeOf(phone.holder.lock.confirm(WRONG_PIN));

@@ -1,7 +1,7 @@
 import { Buffer } from "node:buffer";
 import { randomUUID } from "node:crypto";
 import { MINUTE_MS, toInstant } from "@domain/clock";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { cryptography } from "../device/cryptography";
 import { documentForm, fileOf, healthForm, memberForm, textOf } from "../edits";
 import { EMAIL, PIN, startFamily } from "../world";
@@ -112,6 +112,21 @@ describe("when stored work cannot be read at one launch", () => {
       expect(messages[0].text).toContain("First");
     },
   );
+
+  test("a key that the keychain failed to give is not replaced", async () => {
+    const { phone, memberId } = await startFamily();
+    const { secrets } = phone.device.disk;
+    phone.goOffline();
+    await phone.save(healthForm({ memberId, text: "Latex" }));
+    const stored = new Map(secrets);
+    const failing = vi
+      .spyOn(secrets, "get")
+      .mockImplementation((key) => (key.endsWith(".key") ? null : stored.get(key)));
+    await phone.reopen();
+    failing.mockRestore();
+    await phone.reopen();
+    expect(phone.family.healthItems).toHaveLength(2);
+  });
 
   test("a save says why it fails, and signing out still warns", async () => {
     const { phone, memberId } = await startFamily();

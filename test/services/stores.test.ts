@@ -151,6 +151,28 @@ describe("taking things out", () => {
     ]);
   });
 
+  test("the export keeps the token out of its address, and fails after 15 s without progress", async () => {
+    const { phone, clock } = await startFamily();
+    const token = phone.holder.connection.token();
+    let request;
+    phone.app.device.output.download = (asked) =>
+      new Promise((_resolve, reject) => (request = asked).signal.addEventListener("abort", reject));
+    const options = { includeSecrets: false, controller: new AbortController(), onProgress: () => undefined };
+    const failure = createTakeaway(phone.app, phone.holder)
+      .exportEverything(options)
+      .catch(({ code }) => code);
+    expect([request.url.includes(token), request.headers]).toEqual([
+      false,
+      { Authorization: `Bearer ${token}` },
+    ]);
+    await clock.advance(14 * SECOND_MS);
+    request.onProgress(1000);
+    await clock.advance(14 * SECOND_MS);
+    expect(request.signal.aborted).toBe(false);
+    await clock.advance(SECOND_MS);
+    expect(await failure).toBe("UNAVAILABLE");
+  });
+
   test("each side of a document is saved under its own name", async () => {
     const { phone, memberId } = await startFamily();
     await phone.save(documentForm({ memberId, title: "Card", front: fileOf("a"), back: fileOf("b") }));

@@ -89,9 +89,10 @@ export async function openLock({ clock, device, connection, session, vault }: De
       .catch(heed);
 
   function reportWrong(pin: string) {
-    const unheard = state().offlineFailures;
+    // Over a line that loses answers, earlier entries would be counted again with each new one.
+    const unheard = connection.store.getState().online ? state().offlineFailures : 1;
     // Taken now, so that two entries in flight do not both report them.
-    remember({ offlineFailures: 0 });
+    remember({ offlineFailures: state().offlineFailures - unheard });
     present(pin, unheard - 1).catch((error: unknown) => {
       const { tries, offlineFailures } = state();
       if (hasCode(error, "UNAVAILABLE"))

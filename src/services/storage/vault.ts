@@ -50,6 +50,8 @@ export async function openVault(device: Device, accountId: string): Promise<Vaul
   async function loadKey() {
     const stored = await storage.secrets.get(keyName);
     if (stored) return toByteArray(stored) as Bytes;
+    // A failed keychain read looks like a missing value, but a keystore that is lost takes the PIN too.
+    if (await storage.secrets.get(nameOnDevice("pin"))) throw unreadableError();
     // Nothing sealed under a lost key can ever be opened.
     await remove(
       STORED_NAMES.filter((name) => STORED_VALUES[name].place !== "secrets"),
@@ -108,11 +110,11 @@ export async function openVault(device: Device, accountId: string): Promise<Vaul
     async erase(unsentFiles) {
       erased = true;
       await Promise.all([...turns.values()]);
-      if (!unsentFiles) await storage.secrets.remove(keyName);
       await remove(
         STORED_NAMES.filter((name) => !(unsentFiles && STORED_VALUES[name].unsent)),
         unsentFiles ?? [],
       );
+      if (!unsentFiles) await storage.secrets.remove(keyName);
     },
   };
 }

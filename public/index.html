@@ -34,6 +34,10 @@
         outline-width: 2px;
         outline-offset: -1px;
       }
+      /* A scrolling area reaches the window's edge, where a ring outside it would be cut off. */
+      div:not([role]):focus-visible {
+        outline-offset: -3px;
+      }
       [role="dialog"]:focus-visible {
         outline: none;
       }

@@ -44,7 +44,7 @@ export const PREVIEW_PLACE = { lat: 38.90972, lng: -77.04339, accuracyM: 12 };
 
 declare global {
   interface Window {
-    /** Set by the dev app once it has started. */
+    /** Set by the dev app once someone has signed in. */
     setMembership?: (status: MembershipStatus) => Promise<void>;
   }
 }

@@ -15,7 +15,7 @@ export function MembershipPanel({ phone }: { phone: RefObject<HTMLIFrameElement 
 
   async function choose(status: MembershipStatus): Promise<void> {
     const setMembership = phone.current?.contentWindow?.setMembership;
-    if (!setMembership) return setOutcome("The app has not started yet.");
+    if (!setMembership) return setOutcome("Sign in on the phone first.");
     try {
       await setMembership(status);
       setOutcome(`The membership is now: ${STATUSES[status]}.`);

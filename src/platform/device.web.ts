@@ -1,5 +1,6 @@
 import type { Clock } from "@domain/clock";
 import type { Device } from "@/services/device";
+import { createBlobUrls } from "./blobUrls.web";
 import { describeBrowser } from "./browserName";
 import { cryptography } from "./cryptography.web";
 import { lifecycle, tab } from "./lifecycle.web";
@@ -7,11 +8,12 @@ import { links } from "./links.web";
 import { createLocator } from "./locator.web";
 import { media } from "./media/media.web";
 import { succeeds } from "./outcome";
-import { output } from "./output.web";
+import { createOutput } from "./output.web";
 import { createPlainCopies } from "./plainCopies.web";
 import { createStorage } from "./storage/storage.web";
 
 export function createDevice(clock: Clock): Device {
+  const blobUrls = createBlobUrls();
   return {
     name: describeBrowser(navigator.userAgent),
     region: /-([A-Z]{2})\b/.exec(navigator.language)?.[1] ?? null,
@@ -20,8 +22,8 @@ export function createDevice(clock: Clock): Device {
     lifecycle,
     locator: createLocator(clock),
     media,
-    plainCopies: createPlainCopies(),
-    output,
+    plainCopies: createPlainCopies(blobUrls),
+    output: createOutput(blobUrls, clock),
     links,
     writeClipboard: (text) => succeeds(() => navigator.clipboard.writeText(text)),
     phone: null,

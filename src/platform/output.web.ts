@@ -1,15 +1,11 @@
+import { type Clock, MINUTE_MS } from "@domain/clock";
 import { ApiError, errorBodySchema } from "@domain/errors";
 import type { LargeDownload, Output } from "@/services/device";
+import type { BlobUrls } from "./blobUrls.web";
 import { print } from "./print.web";
 
-function saveBlob(fileName: string, blob: Blob): void {
-  const link = document.createElement("a");
-  link.download = fileName;
-  link.href = URL.createObjectURL(blob);
-  link.click();
-  // Safari resolves the address only after the click's own task.
-  setTimeout(() => URL.revokeObjectURL(link.href));
-}
+/** A browser may read the file only after it has asked whether to allow the download. */
+const DOWNLOAD_URL_LIFE_MS = MINUTE_MS;
 
 async function refusalOf(response: Response): Promise<ApiError> {
   const { error } = errorBodySchema.parse(await response.json());
@@ -31,15 +27,23 @@ async function fetchZip({ url, headers, signal, onProgress }: LargeDownload): Pr
   return new Response(response.body?.pipeThrough(meter), { headers: response.headers }).blob();
 }
 
-export const output: Output = {
-  saveFile: async (fileName, { bytes, mime }) => saveBlob(fileName, new Blob([bytes], { type: mime })),
+export function createOutput(blobUrls: BlobUrls, clock: Clock): Output {
+  function saveBlob(fileName: string, blob: Blob): void {
+    const href = blobUrls.create(blob);
+    Object.assign(document.createElement("a"), { href, download: fileName }).click();
+    clock.after(DOWNLOAD_URL_LIFE_MS, () => blobUrls.release(href));
+  }
 
-  async download(request) {
-    const zip = await fetchZip(request).catch((error: unknown) => {
-      throw error instanceof ApiError ? error : new ApiError("UNAVAILABLE");
-    });
-    return async () => saveBlob(request.fileName, zip);
-  },
+  return {
+    saveFile: async (fileName, { bytes, mime }) => saveBlob(fileName, new Blob([bytes], { type: mime })),
 
-  print,
-};
+    async download(request) {
+      const zip = await fetchZip(request).catch((error: unknown) => {
+        throw error instanceof ApiError ? error : new ApiError("UNAVAILABLE");
+      });
+      return async () => saveBlob(request.fileName, zip);
+    },
+
+    print,
+  };
+}

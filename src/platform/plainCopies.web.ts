@@ -1,23 +1,16 @@
 import type { PlainCopies } from "@/services/device";
+import type { BlobUrls } from "./blobUrls.web";
 import { discardPrintout } from "./print.web";
 
-export function createPlainCopies(): PlainCopies {
-  const liveUris = new Set<string>();
-
-  function release(uri: string): void {
-    URL.revokeObjectURL(uri);
-    liveUris.delete(uri);
-  }
-
+export function createPlainCopies(blobUrls: BlobUrls): PlainCopies {
   return {
     async create({ bytes, mime }) {
       const blob = new Blob([bytes], { type: mime });
-      const uri = URL.createObjectURL(blob);
-      liveUris.add(uri);
-      return { uri, formPart: blob, release: () => release(uri) };
+      const uri = blobUrls.create(blob);
+      return { uri, formPart: blob, release: () => blobUrls.release(uri) };
     },
     releaseAll() {
-      liveUris.forEach(release);
+      blobUrls.releaseAll();
       discardPrintout();
     },
   };

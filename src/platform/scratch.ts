@@ -14,13 +14,27 @@ export interface Scratch {
   sweep(): void;
 }
 
+/** iOS puts its own copy of a picked file in `tmp/<app id>-Inbox`, and the picker leaves it there. */
+function systemInboxes(): (File | Directory)[] {
+  try {
+    return new Directory(Paths.document.parentDirectory, "tmp")
+      .list()
+      .filter(({ name }) => name.endsWith("-Inbox"));
+  } catch {
+    // Android has no such folder.
+    return [];
+  }
+}
+
 export function createScratch(): Scratch {
   let protectedJobs = 0;
   let sweepIsDue = false;
 
   function sweep(): void {
     sweepIsDue = protectedJobs > 0;
-    if (!sweepIsDue) for (const name of SWEPT_FOLDERS) discard(new Directory(Paths.cache, name));
+    if (sweepIsDue) return;
+    for (const name of SWEPT_FOLDERS) discard(new Directory(Paths.cache, name));
+    systemInboxes().forEach(discard);
   }
 
   return {

@@ -162,6 +162,7 @@ describe("plain copies", () => {
   test("a lock removes them, and whatever the modules and an earlier launch left", async () => {
     await launch().copies.create(PDF);
     await launch().output.saveFile("Policy.pdf", PDF);
+    disk.put("file:///app/tmp/app.kinflare-Inbox/Policy.pdf", PDF.bytes);
     for (const folder of [
       "ImagePicker",
       "DocumentPicker",

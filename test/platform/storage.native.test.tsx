@@ -122,7 +122,7 @@ describe("private files", () => {
 
     await files.set("upload.1", oldBytes);
     expect(await launch().files.keys()).toEqual(["upload.1"]);
-    expect([...disk.files.keys()]).toEqual(["file:///documents/sealed/upload.1"]);
+    expect([...disk.files.keys()]).toEqual(["file:///app/documents/sealed/upload.1"]);
   });
 
   test.each([0, 1, 2, 3, 4])(

@@ -7,7 +7,7 @@ export const disk = {
   stepsUntilCrash: Infinity,
   reset() {
     disk.files.clear();
-    disk.folders = new Set(["file:///cache", "file:///documents"]);
+    disk.folders = new Set(["file:///cache", "file:///app", "file:///app/documents"]);
     disk.stepsUntilCrash = Infinity;
   },
   /** As a native module would leave a file. */
@@ -70,7 +70,9 @@ export class Directory extends Entry {
 
   list() {
     demand(this.exists, "No such folder");
-    return [...disk.files.keys()].filter((uri) => parentOf(uri) === this.uri).map((uri) => new File(uri));
+    return [...disk.files.keys(), ...disk.folders]
+      .filter((uri) => parentOf(uri) === this.uri)
+      .map((uri) => (disk.files.has(uri) ? new File(uri) : new Directory(uri)));
   }
 }
 
@@ -110,4 +112,7 @@ export class File extends Entry {
 }
 
 export const FileMode = { ReadOnly: "r" };
-export const Paths = { cache: new Directory("file:///cache"), document: new Directory("file:///documents") };
+export const Paths = {
+  cache: new Directory("file:///cache"),
+  document: new Directory("file:///app/documents"),
+};

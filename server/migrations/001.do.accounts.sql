@@ -17,8 +17,9 @@ CREATE TABLE accounts (
   pin_version integer NOT NULL DEFAULT 0,
   pin_reset_at timestamptz(3),
   pin_hash_before_reset text,
-  -- One more at each change to the account's records. The family's ETag is made from it.
-  revision integer NOT NULL DEFAULT 0,
+  -- Regenerated at each change to the account's records; the family's ETag is derived from it.
+  -- Random, because a counter would repeat its values after a restore from backup.
+  revision uuid NOT NULL DEFAULT gen_random_uuid(),
   created_at timestamptz(3) NOT NULL,
   delete_requested_at timestamptz(3),
   CHECK ((pin_hash IS NULL) = (pin_version = 0)),

@@ -9,7 +9,7 @@ const SERVER = fileURLToPath(new URL("../server", import.meta.url));
  */
 export async function buildServer(outDir = `${SERVER}/dist`): Promise<void> {
   await build({
-    entryPoints: ["index.ts", "admin.ts", "delivery/faxWorker.js"].map((entry) => `${SERVER}/src/${entry}`),
+    entryPoints: ["index.ts", "admin.ts", "delivery/faxWorker.ts"].map((entry) => `${SERVER}/src/${entry}`),
     entryNames: "[name]",
     outdir: outDir,
     bundle: true,

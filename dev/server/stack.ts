@@ -4,6 +4,7 @@ import type { LogStream } from "../../server/src/lib/logging";
 import { addStaff } from "../../server/src/queries/staff";
 import { createServer, type Server } from "../../server/src/server";
 import { registerDevRoutes } from "./devRoutes";
+import { startFaxWorker } from "./faxWorker";
 import { startInboxSite } from "./inboxSite";
 import {
   createThrowawayStorage,
@@ -46,10 +47,12 @@ export async function startStack(options: StackOptions & Storage): Promise<Stack
   const gateways = await startGateways();
   // Few connections, so that many stacks fit in a stock PostgreSQL's hundred.
   const config = readConfig({ ...serverSettings(storage, gateways), DATABASE_CONNECTIONS: "4", ...settings });
-  const server = await createServer({ config, clock, webDir, logStream }).catch(async (error: unknown) => {
-    await gateways.close();
-    throw error;
-  });
+  const server = await createServer({ config, clock, startFaxWorker, webDir, logStream }).catch(
+    async (error: unknown) => {
+      await gateways.close();
+      throw error;
+    },
+  );
   await registerDevRoutes(server);
   const inboxSite = await startInboxSite(gateways.inbox, inboxPort);
 

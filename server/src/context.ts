@@ -1,6 +1,7 @@
 import type { Pool } from "pg";
 import type { Clock } from "@domain/clock";
 import type { Config } from "./config";
+import type { StartFaxWorker } from "./delivery/fax";
 import type { Mailer } from "./delivery/mail";
 import type { Outbox } from "./delivery/outbox";
 import type { Texter } from "./delivery/sms";
@@ -29,4 +30,5 @@ export interface Context extends Basics, Transports {
   alertPool: Pool;
   outbox: Outbox;
   notices: Routine;
+  startFaxWorker: StartFaxWorker;
 }

@@ -4,6 +4,7 @@ import { buildApp } from "./app";
 import type { Config } from "./config";
 import type { Basics, Context } from "./context";
 import { createPool, migrate } from "./db";
+import type { StartFaxWorker } from "./delivery/fax";
 import { createMailer } from "./delivery/mail";
 import { startNotices } from "./delivery/notices";
 import { startOutbox } from "./delivery/outbox";
@@ -22,6 +23,7 @@ const SHUTDOWN_WAIT_MS = 5 * SECOND_MS;
 interface ServerOptions {
   config: Config;
   clock: Clock;
+  startFaxWorker: StartFaxWorker;
   webDir?: string;
   /** Standard output, unless given. */
   logStream?: LogStream;
@@ -46,7 +48,8 @@ async function prepareDatabase({ pool, keyring }: Basics): Promise<void> {
 }
 
 /** Migrates the database and starts the background work. The caller makes `app` listen. */
-export async function createServer({ config, clock, webDir, logStream }: ServerOptions): Promise<Server> {
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { config, clock, startFaxWorker, webDir, logStream } = options;
   const store = await openFolderStore(config.FILES_DIR);
   const pool = createPool(config.DATABASE_URL, config.DATABASE_CONNECTIONS);
   const basics = {
@@ -67,7 +70,7 @@ export async function createServer({ config, clock, webDir, logStream }: ServerO
   const texter = createTexter(basics, (receipt) => acceptReceipt(alertPool, receipt, clock.now()));
   const sending = { ...basics, mailer, texter };
   const outbox = startOutbox({ ...sending, pool: alertPool });
-  const context = { ...sending, alertPool, outbox, notices: startNotices(sending) };
+  const context = { ...sending, alertPool, outbox, notices: startNotices(sending), startFaxWorker };
   const housekeeping = startHousekeeping(basics);
   const app = await buildApp(context, webDir);
 

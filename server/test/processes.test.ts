@@ -1,5 +1,5 @@
 import { execFile } from "node:child_process";
-import { randomBytes } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { promisify } from "node:util";
 import { afterAll, afterEach, expect, test } from "vitest";
@@ -9,7 +9,18 @@ import { dropConnections } from "../../dev/server/database";
 import { BUILT_SERVER, startServerProcess } from "../../dev/server/serverProcess";
 import { createThrowawayStorage, serverSettings, startGateways } from "../../dev/server/surroundings";
 import { buildServer } from "../../scripts/buildServer";
-import { addMember, alertBody, newEmail, newPhone, outcome, PIN, soon, tally, times } from "./support";
+import {
+  addDocument,
+  addMember,
+  alertBody,
+  newEmail,
+  newPhone,
+  outcome,
+  PIN,
+  soon,
+  tally,
+  times,
+} from "./support";
 
 // The production build, in processes of its own, on the real clock.
 
@@ -144,16 +155,44 @@ test("a server does not start with another master key or without its database, a
   ]);
 });
 
-test("the built admin command adds staff, and the built server holds nothing of development", async () => {
-  const admin = BUILT_SERVER.replace(/index\.js$/, "admin.js");
+function runAdminCommand(...args) {
+  const adminPath = BUILT_SERVER.replace(/index\.js$/, "admin.js");
   const env = { DATABASE_URL: storage.databaseUrl };
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    [admin, "staff", "add", "Desk@Example.org"],
-    { env },
-  );
-  expect(stdout).toBe("desk@example.org can now sign in at /console.\n");
+  return promisify(execFile)(process.execPath, [adminPath, ...args], { env });
+}
 
+test("the built admin command adds staff", async () => {
+  const { stdout } = await runAdminCommand("staff", "add", "Desk@Example.org");
+  expect(stdout).toBe("desk@example.org can now sign in at /console.\n");
+});
+
+test("the built server merges a fax on its bundled worker", async () => {
+  const server = await start();
+  const holder = await signUp(server, { email: newEmail(), pin: PIN });
+  const document = await addDocument(holder, (await addMember(holder)).id);
+  const staffEmail = newEmail("staff");
+  await runAdminCommand("staff", "add", staffEmail);
+  const staff = await signIn(server, { email: staffEmail, client: "console" });
+  const params = await staff.call("console.openCall", { body: await holder.call("assistant.code") });
+
+  const body = { id: randomUUID(), documentIds: [document.id], channel: "fax", destination: newPhone() };
+  await staff.call("console.send", { params, body });
+
+  expect(inbox.find({ kind: "fax" })).toMatchObject([{ attachments: [{ contentType: "application/pdf" }] }]);
+});
+
+test("the built server has no route that grants a membership", async () => {
+  const response = await fetch(`${(await start()).url}/dev/membership`, { method: "PUT" });
+  expect(response.status).toBe(404);
+});
+
+test("the built server allows no cross-origin request", async () => {
+  const headers = { origin: "http://localhost:8081" };
+  const response = await fetch(`${(await start()).url}/v1/health`, { headers });
+  expect(response.headers.has("access-control-allow-origin")).toBe(false);
+});
+
+test("the built server contains no development module", async () => {
   const sources = (await readFile(BUILT_SERVER, "utf8")).match(/(?<=^\/\/ )\S+\.ts$/gm);
   expect(sources).toContain("server/src/app.ts");
   expect(sources.filter((source) => !/^(server\/src|domain)\//.test(source))).toEqual([]);

@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { Worker } from "node:worker_threads";
+import type { Worker, WorkerOptions } from "node:worker_threads";
 import { type Clock, SECOND_MS } from "@domain/clock";
 import { SIDE_LABELS } from "@domain/labels";
 import type { FileMime } from "@domain/records";
@@ -24,6 +24,9 @@ export interface FaxPicture {
 export type FaxDocument = { title: string } & ({ pdf: Uint8Array } | { pictures: FaxPicture[] });
 export type FaxResult = { pdf: Uint8Array } | { unreadable: string; needsPassword: boolean };
 
+/** Starts `faxWorker` on a thread. Injected, because only the entry point knows how that module is loaded. */
+export type StartFaxWorker = (options: WorkerOptions) => Worker;
+
 const cannotFax = (title: string, fault = "is damaged") =>
   new SendFailure(`"${title}" ${fault}, so it cannot be faxed. Send it by email`);
 
@@ -42,8 +45,11 @@ async function prepare({ title, files }: Enclosure, index: number, all: Enclosur
  * One PDF of all the documents, since some gateways take only one file. It is made on a thread of its
  * own: reading a large or damaged PDF can take a minute, in which no alert would leave.
  */
-export async function mergeForFax(enclosures: Enclosure[], clock: Clock): Promise<Buffer> {
-  const worker = new Worker(new URL("./faxWorker.js", import.meta.url), {
+export async function mergeForFax(
+  { clock, startFaxWorker }: { clock: Clock; startFaxWorker: StartFaxWorker },
+  enclosures: Enclosure[],
+): Promise<Buffer> {
+  const worker = startFaxWorker({
     workerData: await Promise.all(enclosures.map(prepare)),
     resourceLimits: { maxOldGenerationSizeMb: 512 },
     // Kept out of the log, as the library's warnings quote the file.

@@ -67,7 +67,7 @@ async function sendEmail(context: Context, parcel: Parcel) {
 async function sendFax(context: Context, parcel: Parcel) {
   const { FAX_ADDRESS, FAX_SUBJECT } = context.config;
   if (!FAX_ADDRESS) throw new SendFailure("Faxes are not set up on this server");
-  const content = await mergeForFax(await loadEnclosures(context, parcel), context.clock);
+  const content = await mergeForFax(context, await loadEnclosures(context, parcel));
   requireSendable(content.length);
 
   const fill = (template: string) => template.replaceAll("{digits}", parcel.destination.slice(1));

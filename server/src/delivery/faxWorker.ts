@@ -1,26 +1,17 @@
-// @ts-check
-// Node loads a worker's file itself, with no compiler in between, so its types are in comments.
 import { parentPort, workerData } from "node:worker_threads";
 import { PageSizes, PDFDocument, StandardFonts } from "@cantoo/pdf-lib";
+import type { FaxDocument, FaxPicture, FaxResult } from "./fax";
 
-/** @import { FaxDocument, FaxPicture, FaxResult } from "./fax" */
-
-/**
- * As wide as A4 and as tall as Letter, so that it fits either paper.
- * @type {[number, number]}
- */
-const PAGE = [PageSizes.A4[0], PageSizes.Letter[1]];
+/** As wide as A4 and as tall as Letter, so that it fits either paper. */
+const PAGE: [number, number] = [PageSizes.A4[0], PageSizes.Letter[1]];
 const MARGIN_PT = 36;
 const CAPTION_PT = 12;
 
 const fax = await PDFDocument.create();
 const font = await fax.embedFont(StandardFonts.HelveticaBold);
 
-/**
- * A card's front and back share a page. A tall picture, such as a letter, gets one of its own.
- * @param {FaxPicture[]} pictures
- */
-async function addPictures(pictures) {
+/** A card's front and back share a page. A tall picture, such as a letter, gets one of its own. */
+async function addPictures(pictures: FaxPicture[]): Promise<void> {
   const sides = await Promise.all(
     pictures.map(async ({ caption, jpeg }) => ({ caption, image: await fax.embedJpg(jpeg) })),
   );
@@ -37,19 +28,14 @@ async function addPictures(pictures) {
   });
 }
 
-/** @param {Uint8Array} pdf */
-async function addPdf(pdf) {
+async function addPdf(pdf: Uint8Array): Promise<void> {
   // The empty password opens a PDF that anyone may read but that is locked against editing.
   const source = await PDFDocument.load(pdf, { password: "" });
   if (source.getPageCount() === 0) throw new Error("The PDF has no pages");
   for (const page of await fax.copyPages(source, source.getPageIndices())) fax.addPage(page);
 }
 
-/**
- * @param {FaxDocument[]} documents
- * @returns {Promise<FaxResult>}
- */
-async function merge(documents) {
+async function mergeDocuments(documents: FaxDocument[]): Promise<FaxResult> {
   for (const document of documents) {
     try {
       await ("pdf" in document ? addPdf(document.pdf) : addPictures(document.pictures));
@@ -60,4 +46,4 @@ async function merge(documents) {
   return { pdf: await fax.save({ useObjectStreams: false }) };
 }
 
-parentPort?.postMessage(await merge(workerData));
+parentPort?.postMessage(await mergeDocuments(workerData));

@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { request } from "node:http";
 import { describe, expect, test } from "vitest";
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from "@domain/clock";
 import { createApiClient, signIn, signUp } from "../../dev/server/apiClient";
@@ -97,6 +99,18 @@ describe("a code", () => {
     expect(await outcome(ask("192.0.2.1"))).toBe("ok");
   });
 
+  test("is limited to 1,000 an hour from one IP address, over all email addresses", async () => {
+    const headers = { "x-forwarded-for": "192.0.2.77" };
+    const requestCode = () => visitor.call("auth.signIn", { body: { email: newEmail() }, headers });
+    await server.sql(
+      `INSERT INTO challenges (id, purpose, email, ip_hash, code_hash, created_at)
+       SELECT gen_random_uuid(), purpose, n || email, ip_hash, code_hash, created_at
+       FROM challenges, generate_series(1, 998) n WHERE id = $1`,
+      [(await requestCode()).challengeId],
+    );
+    expect([await outcome(requestCode()), await outcome(requestCode())]).toEqual(["ok", "RATE_LIMITED"]);
+  });
+
   test("is answered alike for an address with no account, whose owner alone learns why none came", async () => {
     const [known, unknown] = [(await server.newHolder()).email, newEmail()];
     for (const body of [known, unknown].flatMap((email) => [{ email }, { email, via: "backup" }])) {
@@ -129,6 +143,34 @@ describe("sessions", () => {
     expect(await outcome(browser.call("session.get"))).toBe("SIGN_IN_REQUIRED");
     await server.pass(400 * DAY_MS);
     expect(await outcome(phone.call("pin.unlock", { body: { pin: PIN } }))).toBe("ok");
+  });
+
+  test("a staff session lasts 12 hours", async () => {
+    const staff = await server.newStaff();
+    clock.jump(12 * HOUR_MS - 1);
+    expect(await outcome(staff.call("console.session"))).toBe("ok");
+    clock.jump(1);
+    expect(await outcome(staff.call("console.session"))).toBe("SIGN_IN_REQUIRED");
+  });
+
+  test("a request whose body arrives after its session was signed out is refused", async () => {
+    const phone = await server.newHolder();
+    const { id, updatedAt } = await phone.save("passwords", { service: "Bank", secret: "s" });
+    const bodyRequested = new Promise((resolve) =>
+      server.server.app.server.prependOnceListener("request", (incoming) => incoming.once("resume", resolve)),
+    );
+    const headers = { authorization: `Bearer ${phone.token}`, "content-type": "application/json" };
+    const slowRequest = request(`${server.url}/v1/passwords/${id}`, { method: "PUT", headers });
+    slowRequest.flushHeaders();
+    await bodyRequested;
+
+    await phone.call("auth.signOut");
+    const [response] = await once(
+      slowRequest.end(JSON.stringify({ service: "Bank", updatedAt })),
+      "response",
+    );
+
+    expect(response.resume().statusCode).toBe(401);
   });
 
   test("a lost phone is listed with its last use, and can be signed out from the web", async () => {
@@ -183,6 +225,16 @@ describe("the backup address", () => {
     const code = await waitForCode(inbox, address, since);
     await holder.call("backup.delete");
     expect(await outcome(verify({ ...challenge, code }))).toBe("WRONG_CODE");
+  });
+
+  test("its removal is reported to both addresses", async () => {
+    const holder = await server.newHolder();
+    const address = await server.addBackup(holder);
+    await holder.call("backup.delete");
+    await server.pass(0);
+    for (const to of [holder.email, address]) {
+      expect(inbox.find({ to, text: "backup address was removed" })).toHaveLength(1);
+    }
   });
 
   test("it cannot be the account's own", async () => {

@@ -53,7 +53,6 @@ function sendDownload(reply: FastifyReply, { name, mime, sizeBytes, content }: D
 export function registerApi(app: FastifyInstance, context: Context): void {
   const alertContext = { ...context, pool: context.alertPool };
   const handlers = createHandlers(context, alertContext);
-  app.decorateRequest("caller", null);
 
   for (const [name, route] of Object.entries(ROUTES) as [RouteName, Route][]) {
     const handle = handlers[name] as (incoming: object) => Promise<unknown>;
@@ -62,17 +61,16 @@ export function registerApi(app: FastifyInstance, context: Context): void {
       method: route.method,
       url: API_PREFIX + route.path,
       exposeHeadRoute: route.access === "public",
-      // Before the body is read, so that a stranger's upload costs nothing.
-      async onRequest(request, reply) {
-        reply.header("cache-control", "no-store");
-        request.setDecorator("caller", await admit(guardContext, request, route));
-      },
       async handler(request, reply) {
+        reply.header("cache-control", "no-store");
+        // Not in `onRequest`: a client could then delay its JSON body until after its session is revoked.
+        // An upload is still refused unread, because only its handler consumes the stream.
+        const caller = await admit(guardContext, request, route);
         const answer = await handle({
           params: route.params && parseInput(route.params, request.params),
           query: route.query && parseInput(route.query, request.query),
           body: route.body && parseInput(route.body, request.body),
-          caller: request.getDecorator("caller"),
+          caller,
           request,
           reply,
         });

@@ -86,6 +86,12 @@ export function startOutbox({ config, pool, clock, log, mailer, texter }: Basics
     unsaved.delete(id);
   }
 
+  async function retryUnsaved() {
+    for (const [id, outcome] of [...unsaved]) await save(id, outcome);
+  }
+
+  const logSaveError = (err: unknown) => log.warn({ err }, "a delivery's outcome is not saved yet");
+
   function deliver(alert: AlertRow, delivery: LeasedDelivery): Promise<void> {
     const { inTurn, sending } = lanes[delivery.channel];
     const work =
@@ -95,7 +101,7 @@ export function startOutbox({ config, pool, clock, log, mailer, texter }: Basics
           await save(delivery.id, outcome);
           if (delivery.channel === "sms" && outcome.providerId) await matchReceipts(pool);
         })
-        .catch((err: unknown) => log.warn({ err }, "a delivery's outcome is not saved yet"))
+        .catch(logSaveError)
         .finally(() => sending.delete(delivery.id));
     sending.set(delivery.id, work);
     return work;
@@ -112,8 +118,9 @@ export function startOutbox({ config, pool, clock, log, mailer, texter }: Basics
   }
 
   async function round() {
-    for (const [id, outcome] of [...unsaved]) await save(id, outcome);
+    // Renewal runs first: a slow or failing save must not let a lease expire.
     if (heldIds().length > 0) await renewLeases(pool, heldIds(), lease());
+    await retryUnsaved().catch(logSaveError);
     for (const channel of CHANNELS) await claim(channel);
     await matchReceipts(pool);
   }

@@ -23,7 +23,17 @@ export interface Mailer {
 export function smtpSettings(url: string): SmtpSettings {
   const { host = "", port, secure, auth } = parseConnectionUrl(url);
   const timeouts = { connectionTimeout: 10 * SECOND_MS, greetingTimeout: 10 * SECOND_MS };
-  return { host, port, secure, auth, requireTLS: !LOOPBACK.test(host), ...timeouts };
+  // A loopback relay, such as a stock Postfix, offers STARTTLS with a self-signed certificate.
+  const isRemote = !LOOPBACK.test(host);
+  return {
+    host,
+    port,
+    secure,
+    auth,
+    requireTLS: isRemote,
+    tls: { rejectUnauthorized: isRemote },
+    ...timeouts,
+  };
 }
 
 function rethrow(cause: NodemailerError): never {

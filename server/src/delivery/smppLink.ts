@@ -1,5 +1,5 @@
 import { isIP } from "node:net";
-import { urlToHttpOptions } from "node:url";
+import { unescape } from "node:querystring";
 import smpp, { type Pdu } from "smpp";
 import { type Clock, SECOND_MS } from "@domain/clock";
 import { SendFailure } from "./failure";
@@ -21,7 +21,8 @@ export function smppError({ command_status }: Pdu): Error {
 
 /** A message from the gateway is acknowledged once `onMessage` has stored it. */
 export function openSmppLink(url: URL, clock: Clock, onMessage: (pdu: Pdu) => Promise<void>): SmppLink {
-  const host = urlToHttpOptions(url).hostname ?? "";
+  // A URL brackets an IPv6 address, and a socket takes it bare.
+  const host = url.hostname.replace(/^\[|\]$/g, "");
   const session = smpp.connect({
     host,
     port: Number(url.port),
@@ -65,8 +66,9 @@ export function openSmppLink(url: URL, clock: Clock, onMessage: (pdu: Pdu) => Pr
   );
 
   const bound = exchange("bind_transceiver", {
-    system_id: decodeURIComponent(url.username),
-    password: decodeURIComponent(url.password),
+    // `decodeURIComponent` would throw on a bare "%".
+    system_id: unescape(url.username),
+    password: unescape(url.password),
     interface_version: SMPP_3_4,
   }).then((answer) => answer.command_status && close(smppError(answer)), close);
 

@@ -41,7 +41,11 @@ export function startRoutine(
     latest = latest.then(async () => {
       waiting = false;
       cancel?.();
-      if (!stopped) await work().catch(onError);
+      try {
+        if (!stopped) await work();
+      } catch (error) {
+        onError(error);
+      }
       if (!stopped) cancel = clock.after(intervalMs, () => void runNow());
     });
     return latest;

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { existsSync, readFileSync } from "node:fs";
 import { parseEnv } from "node:util";
 import { Client, type DatabaseError, escapeIdentifier } from "pg";
+import { readDatabaseUrl } from "../../server/src/config";
 
 const DEFAULT_URL = "postgres://postgres:postgres@127.0.0.1:5432/kinflare_dev";
 const ENV_FILE = new URL("../../.env", import.meta.url);
@@ -9,10 +10,11 @@ const NO_SUCH_DATABASE = "3D000";
 
 /** DATABASE_URL from the environment, or else from .env, or else a stock PostgreSQL's. */
 export function devDatabaseUrl(): string {
+  // TextDecoder drops a byte order mark, which would otherwise become part of the first name.
   const saved: NodeJS.Dict<string> = existsSync(ENV_FILE)
-    ? { ...parseEnv(readFileSync(ENV_FILE, "utf8")) }
+    ? { ...parseEnv(new TextDecoder().decode(readFileSync(ENV_FILE))) }
     : {};
-  return process.env.DATABASE_URL || saved.DATABASE_URL || DEFAULT_URL;
+  return readDatabaseUrl({ DATABASE_URL: process.env.DATABASE_URL || saved.DATABASE_URL || DEFAULT_URL });
 }
 
 const nameOf = (url: string) => escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
@@ -48,11 +50,14 @@ function runOnServer(url: string, ...statements: string[]): Promise<void> {
   return run(withDatabase(url, "postgres"), ...statements).catch((error) => explain(url, error));
 }
 
+/** From template0, since a cluster initialised without a locale defaults to SQL_ASCII. */
+function createDatabase(url: string): Promise<void> {
+  return runOnServer(url, `CREATE DATABASE ${nameOf(url)} TEMPLATE template0 ENCODING 'UTF8'`);
+}
+
 export function ensureDatabase(url: string): Promise<void> {
   return run(url).catch((error: DatabaseError) =>
-    error.code === NO_SUCH_DATABASE
-      ? runOnServer(url, `CREATE DATABASE ${nameOf(url)}`)
-      : explain(url, error),
+    error.code === NO_SUCH_DATABASE ? createDatabase(url) : explain(url, error),
   );
 }
 
@@ -70,6 +75,6 @@ export async function dropDatabase(url: string): Promise<void> {
 /** A new, empty database beside the development one. */
 export async function createThrowawayDatabase(): Promise<{ url: string; drop(): Promise<void> }> {
   const url = withDatabase(devDatabaseUrl(), `kinflare_test_${randomBytes(6).toString("hex")}`);
-  await runOnServer(url, `CREATE DATABASE ${nameOf(url)}`);
+  await createDatabase(url);
   return { url, drop: () => dropDatabase(url) };
 }

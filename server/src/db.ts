@@ -98,7 +98,16 @@ export async function ping(db: Db): Promise<void> {
   await query(db, "SELECT 1");
 }
 
+/** In another encoding, non-ASCII names are rejected or measured in bytes. */
+async function requireUtf8(db: Db): Promise<void> {
+  const { serverEncoding } = await queryOne<{ serverEncoding: string }>(db, "SHOW server_encoding");
+  if (serverEncoding !== "UTF8") {
+    throw new Error(`The database at DATABASE_URL has encoding ${serverEncoding}; expected UTF8.`);
+  }
+}
+
 export async function migrate(pool: Pool): Promise<void> {
+  await requireUtf8(pool);
   const folder = fileURLToPath(new URL("../migrations", import.meta.url)).replaceAll("\\", "/");
   await transaction(pool, async (db) => {
     await takeTurn(db, "migrations");

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "./clock";
-import { freeText, id, instant } from "./fields";
+import { id, instant, sanitisedText } from "./fields";
 
 export const CHANNELS = ["sms", "email"] as const;
 export const ALERT_KINDS = ["help", "safe", "practice"] as const;
@@ -19,7 +19,7 @@ export const alertFields = z
   .object({
     id,
     kind: z.enum(ALERT_KINDS).nullish(),
-    message: freeText,
+    message: sanitisedText,
     channels: z.array(z.enum(CHANNELS)).min(1, "Choose text, email or both.").max(CHANNELS.length),
     contactIds: z.array(id).max(250).nullish(),
     lat: z.number().min(-90).max(90).nullish(),

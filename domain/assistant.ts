@@ -1,8 +1,7 @@
 import { z } from "zod";
 import { MINUTE_MS } from "./clock";
-import { digitCode, id, instant, line } from "./fields";
+import { digitCode, id, instant, line, stripSeparators } from "./fields";
 import { documentSummarySchema } from "./records";
-import { plainCharacters } from "./text";
 
 export const ASSISTANT_ID_CHARS = 8;
 /** No two of these look alike (0 and O, 1 and I) or sound alike on a bad line (B and D, M and N). */
@@ -23,7 +22,8 @@ export const assistantCodeSchema = z.object({
 export const callFields = z.object({
   assistantId: z
     .string()
-    .overwrite((text) => plainCharacters(text).replace(/[\s-]/g, "").toUpperCase())
+    .overwrite(stripSeparators)
+    .toUpperCase()
     .regex(
       new RegExp(`^[A-Z0-9]{${ASSISTANT_ID_CHARS}}$`),
       `Enter the ${ASSISTANT_ID_CHARS} letters and digits of the ID.`,

@@ -34,10 +34,19 @@ export function line(maxChars: number, whenEmpty = "Fill this in."): TextSchema 
   return z.string(whenEmpty).overwrite(singleLine).min(1, whenEmpty).check(atMost(maxChars), storable);
 }
 
+const normaliseLines = (text: string) => text.replace(/\r\n?/g, "\n").trim();
+
 export const freeText: TextSchema = z
   .string()
-  .overwrite((text) => text.replace(/\r\n?/g, "\n").trim())
+  .overwrite(normaliseLines)
   .check(atMost(MAX_FREE_TEXT_CHARS), storable);
+
+/** Free text that drops unstorable characters instead of rejecting them, for input that cannot wait. */
+export const sanitisedText: TextSchema = z
+  .string()
+  .overwrite((text) => text.split(UNSTORABLE).join(""))
+  .overwrite(normaliseLines)
+  .check(atMost(MAX_FREE_TEXT_CHARS));
 
 /** Kept exactly as typed: a space at the end of a password is part of it. */
 export const exactText = z
@@ -65,12 +74,17 @@ export const email: TextSchema = z
 /** A phone number as typed. `readPhone` turns it into E.164 once the account's country is known. */
 export const typedPhone = line(60, "Enter a phone number.");
 
-/** A one-time code. It stays text, so that a leading zero counts; spaces and dashes are dropped. */
+/** Removes the spaces, dots and dashes that group the characters of a code or an ID. */
+export function stripSeparators(text: string): string {
+  return plainCharacters(text).replace(/[\s.\u2010-\u2015-]/g, "");
+}
+
+/** A one-time code. It stays text, so that a leading zero counts. */
 export function digitCode(digits: number): TextSchema {
   const hint = `Enter the ${digits} digits of the code.`;
   return z
     .string(hint)
-    .overwrite((text) => plainCharacters(text).replace(/[\s.\u2010-\u2015-]/g, ""))
+    .overwrite(stripSeparators)
     .regex(new RegExp(`^\\d{${digits}}$`), hint);
 }
 

@@ -13,6 +13,7 @@ import {
   startTestServer,
   tally,
   times,
+  WRONG_PIN,
 } from "./support";
 
 const server = await startTestServer();
@@ -105,6 +106,20 @@ describe("an alert", () => {
     expect(alert.status).toBe("sent");
   });
 
+  test("leaves during a PIN lockout", async () => {
+    const { api, send } = await newFamily();
+    await tally(times(5, () => api.call("pin.unlock", { body: { pin: WRONG_PIN } })));
+    expect(await send()).toMatchObject({ status: "sent" });
+  });
+
+  test.each(["Help\ud83d", "He\u0000lp", "Help\u001b"])(
+    "drops the unstorable character of %j and leaves",
+    async (message) => {
+      const { send } = await newFamily();
+      expect(await send({ message })).toMatchObject({ status: "sent", message: "Help" });
+    },
+  );
+
   test("reaches a person listed twice once, the first ten of those flagged, and never nobody", async () => {
     const { send, addContact, phone, contacts, texts } = await newFamily();
     await addContact({ phone });
@@ -176,6 +191,17 @@ describe("the outbox", () => {
       status: "partial",
       deliveries: [{ error: "The carrier could not deliver the text" }, {}],
     });
+  });
+
+  test.each([
+    ["system error", 0x08],
+    ["temporary application error", 0x64],
+  ])("a text is retried after the gateway's %s", async (_name, commandStatus) => {
+    const { send, texts } = await newFamily();
+    sms.nextAnswers.push(commandStatus);
+    await send({ channels: ["sms"] });
+    await server.pass(SECOND_MS);
+    expect(texts()).toHaveLength(1);
   });
 
   test("a permanent refusal fails at once, in our own words, and is not tried again", async () => {

@@ -19,7 +19,13 @@ export const ALERT_TEXTS_AT_ONCE = 9;
 
 const { errors } = smpp;
 const THROTTLED = [errors.ESME_RTHROTTLED, errors.ESME_RMSGQFUL];
-const TEMPORARY = [...THROTTLED, errors.ESME_RSYSERR, errors.ESME_RINVBNDSTS, errors.ESME_RUNKNOWNERR];
+const TEMPORARY = [
+  ...THROTTLED,
+  errors.ESME_RSYSERR,
+  errors.ESME_RINVBNDSTS,
+  errors.ESME_RX_T_APPN,
+  errors.ESME_RUNKNOWNERR,
+];
 
 export interface Texter {
   /** Gives the id that the carrier's receipt will carry. At most `ALERT_TEXTS_AT_ONCE` at a time. */

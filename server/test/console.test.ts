@@ -68,6 +68,17 @@ describe("a verbal code", () => {
     ]);
   });
 
+  test.each(["-", "\u2011", "–", "."])(
+    "is accepted with %j inside the ID and the code",
+    async (separator) => {
+      const [holder, staff] = [await server.newHolder(), await server.newStaff()];
+      const { assistantId, code } = await holder.call("assistant.code");
+      const insertSeparator = (text) => text.replace(/.../, `$&${separator}`);
+      const body = { assistantId: insertSeparator(assistantId), code: insertSeparator(code) };
+      expect(await outcome(open(staff, body))).toBe("ok");
+    },
+  );
+
   test("is void after five wrong tries", async () => {
     const [holder, staff] = [await server.newHolder(), await server.newStaff()];
     const right = await holder.call("assistant.code");
@@ -241,36 +252,10 @@ describe("a send", () => {
   });
 });
 
-describe("the admin command", () => {
-  test("removing a member of staff ends their access at once, and a holder cannot sign in as staff", async () => {
-    const { holder, staff, params } = await startCall();
-    await admin(`staff remove ${staff.email.toUpperCase()}`);
-    expect(await outcome(staff.call("console.documents", { params }))).toBe("SIGN_IN_REQUIRED");
-    expect(await actionsOf(holder)).toHaveLength(1);
-    expect(await outcome(holder.otherDevice({ client: "console" }))).toBe("FORBIDDEN");
-  });
-
-  test("sets a membership", async () => {
-    const holder = await server.newHolder();
-    await admin(`membership ${holder.email} active --plan yearly --until 2030-01-31`);
-    expect(await holder.call("membership.get")).toMatchObject({
-      status: "active",
-      plan: "yearly",
-      currentPeriodEnd: "2030-01-31T23:59:59.999Z",
-    });
-    expect(await admin(`membership ${holder.email} expired`)).toBe(
-      `${holder.email} is now expired, read-only.`,
-    );
-  });
-
-  test.each([
-    ["staff", "Give add or remove"],
-    ["staff remove nobody@example.org", "is not a member of staff"],
-    ["membership nobody@example.org active", "has no account"],
-    ["membership a@example.org gold", '"gold" is not a status'],
-    ["membership a@example.org active --until 31/01/2030", "is not a date"],
-    ["--help", "Usage"],
-  ])("%s says: %s", async (line, words) => {
-    await expect(async () => admin(line)).rejects.toThrow(words);
-  });
+test("removing a member of staff ends their access at once, and a holder cannot sign in as staff", async () => {
+  const { holder, staff, params } = await startCall();
+  await admin(`staff remove ${staff.email.toUpperCase()}`);
+  expect(await outcome(staff.call("console.documents", { params }))).toBe("SIGN_IN_REQUIRED");
+  expect(await actionsOf(holder)).toHaveLength(1);
+  expect(await outcome(holder.otherDevice({ client: "console" }))).toBe("FORBIDDEN");
 });

@@ -41,7 +41,10 @@ function membershipCommand([address, status]: string[], options: { plan?: string
   return async (db, now) => {
     const account = await findAccount(db, "email", email);
     if (!account) throw new Error(`${email} has no account.`);
-    const membership = withStatus(account, change, now);
+    // A cancellation keeps the current period instead of starting a new one.
+    const periodEnd = Date.parse(account.currentPeriodEnd ?? account.trialEndsAt);
+    const until = change.until ?? (change.status === "canceled" ? periodEnd : undefined);
+    const membership = withStatus(account, { ...change, until }, now);
     await saveMembership(db, account.id, membership);
     const current = membershipAt(membership, now).status;
     const access =
@@ -54,7 +57,8 @@ export function readCommand(args: string[]): Command {
   const options = { plan: { type: "string" }, until: { type: "string" }, help: { type: "boolean" } } as const;
   const { positionals, values } = parseArgs({ args, options, allowPositionals: true });
   const [name, ...rest] = positionals;
-  if (rest.length <= 2 && name === "staff") return staffCommand(rest);
-  if (rest.length <= 2 && name === "membership") return membershipCommand(rest, values);
+  const hasOptions = Object.keys(values).length > 0;
+  if (rest.length <= 2 && name === "staff" && !hasOptions) return staffCommand(rest);
+  if (rest.length <= 2 && name === "membership" && !values.help) return membershipCommand(rest, values);
   throw new Error(USAGE);
 }

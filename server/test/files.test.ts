@@ -1,13 +1,16 @@
 import { randomBytes, randomUUID } from "node:crypto";
-import { rm, writeFile } from "node:fs/promises";
+import { mkdir, rm, writeFile } from "node:fs/promises";
 import { request } from "node:http";
 import { join } from "node:path";
 import contentDisposition from "content-disposition";
 import { strFromU8, unzipSync } from "fflate";
 import sharp from "sharp";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { DAY_MS } from "@domain/clock";
 import { uploadForm } from "../../dev/server/apiClient";
+import { findAccount } from "../src/queries/accounts";
+import { buildExport } from "../src/services/export";
+import { openVault } from "../src/services/recordKinds";
 import {
   addDocument,
   addMember,
@@ -145,6 +148,22 @@ describe("a record's files", () => {
     expect(await storedNames()).toContain(kept);
   });
 
+  test("are removed from disk even while another deleted file cannot be", async () => {
+    const api = await server.newHolder();
+    const { id: memberId } = await addMember(api);
+    const [undeletable, deletable] = [await addDocument(api, memberId), await addDocument(api, memberId)];
+    // Removing a directory as a file fails for any user, including root.
+    const undeletablePath = pathOf(undeletable.fileKeys[0]);
+    await rm(undeletablePath);
+    await mkdir(undeletablePath);
+    onTestFinished(() => rm(undeletablePath, { recursive: true }));
+
+    await api.call("documents.delete", { params: undeletable });
+    await api.call("documents.delete", { params: deletable });
+
+    expect(await storedNames()).not.toContain(deletable.fileKeys[0]);
+  });
+
   test("have small upright previews, but for PDFs and payment cards", async () => {
     const api = await server.newHolder();
     const preview = (key) => api.download("files.preview", { params: { key } });
@@ -221,6 +240,33 @@ describe("the export", () => {
     const full = await exportOf(api, "true");
     expect(Object.keys(full.files)).toContain("Mia/Payment card/Mia - Visa - front.jpg");
     for (const text of [full.page, full.json]) expect(text.match(/SECRET-\d/g)).toHaveLength(4);
+  });
+
+  test("reads files from disk no faster than its consumer takes them", async () => {
+    const api = await server.newHolder();
+    const { id: memberId } = await addMember(api);
+    await Promise.all(times(3, () => addDocument(api, memberId, {}, [pdfOfSize(4_000_000)])));
+    const { context } = server.server;
+    let bufferedBytes = 0;
+    async function* readAndCount(name) {
+      for await (const chunk of context.store.read(name)) {
+        bufferedBytes += chunk.length;
+        yield chunk;
+      }
+    }
+    const vault = openVault(context, await findAccount(context.pool, "email", api.email));
+
+    const { content } = await buildExport({ ...context, store: { read: readAndCount } }, vault, false);
+    let peakBufferedBytes = 0;
+    for await (const chunk of content) {
+      // A round trip for each chunk makes the consumer slower than the disk.
+      await api.call("health");
+      peakBufferedBytes = Math.max(peakBufferedBytes, bufferedBytes);
+      bufferedBytes -= chunk.length;
+    }
+
+    expect(peakBufferedBytes).toBeGreaterThan(0);
+    expect(peakBufferedBytes).toBeLessThan(2_000_000);
   });
 
   test("awkward names stay text, and become distinct, safe names that match in the ZIP, its page and a download", async () => {

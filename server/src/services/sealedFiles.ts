@@ -36,11 +36,15 @@ export function readPreview(context: Basics, vault: Vault, fileKey: string): Pro
 
 /** Removes the bytes of deleted files. It never fails: what is left stays listed for the next time. */
 export async function removeStrayFiles({ pool, store, clock, log }: Basics): Promise<void> {
+  const logError = (err: unknown) => log.warn({ err }, "deleted files are still on disk");
   try {
-    const keys = await listDueStrays(pool, clock.now());
-    for (const key of keys) await Promise.all([store.remove(key), store.remove(previewName(key))]);
-    if (keys.length > 0) await deleteStrays(pool, keys);
+    const removedKeys: string[] = [];
+    for (const key of await listDueStrays(pool, clock.now())) {
+      const removal = Promise.all([store.remove(key), store.remove(previewName(key))]);
+      await removal.then(() => removedKeys.push(key), logError);
+    }
+    if (removedKeys.length > 0) await deleteStrays(pool, removedKeys);
   } catch (err) {
-    log.warn({ err }, "deleted files are still on disk");
+    logError(err);
   }
 }

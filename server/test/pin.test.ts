@@ -1,6 +1,7 @@
 import { unzipSync } from "fflate";
 import { describe, expect, test } from "vitest";
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from "@domain/clock";
+import { createKeyring } from "../src/lib/keyring";
 import {
   addDocument,
   addMember,
@@ -32,6 +33,27 @@ async function guess(api, count, enter = unlock) {
 }
 const FOUR_WRONG = times(4, () => "WRONG_PIN");
 const TEN_WRONG = [...FOUR_WRONG, "PIN_LOCKOUT", ...FOUR_WRONG, "PIN_EXHAUSTED"];
+
+describe("a new PIN", () => {
+  test.each(["1111", "4321", "482", "0482913"])(
+    "%s is refused at its field, in a change and in a reset",
+    async (pin) => {
+      const api = await server.newHolder();
+      for (const route of ["pin.set", "pin.reset"]) {
+        await expect(api.call(route, { body: { pin, currentPin: PIN } })).rejects.toHaveProperty(
+          "fields.pin",
+        );
+      }
+    },
+  );
+
+  test("is stored as an argon2id hash that does not verify under another master key", async () => {
+    const { email } = await server.newHolder();
+    const [{ pin_hash }] = await server.sql("SELECT pin_hash FROM accounts WHERE email = $1", [email]);
+    expect(pin_hash).toMatch(/^\$argon2id\$/);
+    expect(await createKeyring(Buffer.alloc(32)).verifyPin(pin_hash, PIN)).toBe(false);
+  });
+});
 
 describe("wrong PINs", () => {
   test("acceptance check 2: five start a lockout that refuses the right PIN for five minutes", async () => {

@@ -48,6 +48,39 @@ describe("limits", () => {
       "LIMIT_REACHED",
     );
   });
+
+  test.each([
+    ["healthItems", 200, "health_items", "member_id, type, text", { type: "allergy", text: "Nuts" }],
+    [
+      "documents",
+      1000,
+      "documents",
+      "member_id, title, category, file_keys, size_bytes",
+      { title: "Card", category: "id" },
+    ],
+    ["passwords", 2000, "passwords", "service, sealed_fields", { service: "Bank" }],
+  ])("%s stop at %i under concurrent requests", async (kind, limit, table, ownColumns, fields) => {
+    const api = await server.newHolder();
+    const { id: memberId } = await addMember(api);
+    const addRecord = () => api.save(kind, { memberId, ...fields });
+    const columns = `account_id, created_at, updated_at, ${ownColumns}`;
+    // Copies one row until there is room for exactly one more.
+    await server.sql(
+      `INSERT INTO ${table} (id, ${columns})
+       SELECT gen_random_uuid(), ${columns} FROM ${table}, generate_series(1, $2) WHERE id = $1`,
+      [(await addRecord()).id, limit - 2],
+    );
+    expect(await tally(times(3, addRecord))).toEqual({ ok: 1, LIMIT_REACHED: 2 });
+  });
+
+  test.each([
+    [5000, "ok"],
+    [5001, "INVALID_REQUEST"],
+  ])("free text of %i characters is %s", async (length, expected) => {
+    const api = await server.newHolder();
+    const saving = api.save("members", { kind: "pet", name: "Rex", marks: "护".repeat(length) });
+    expect(await outcome(saving)).toBe(expected);
+  });
 });
 
 describe("what is saved", () => {

@@ -6,7 +6,7 @@ import { backoffMs, SECOND_MS } from "@domain/clock";
 import type { Basics, Transports } from "../context";
 import { startRoutine, waitAtMost } from "../lib/timing";
 import { alertEmail } from "../messages/alert";
-import { type AlertRow, findAlerts } from "../queries/alerts";
+import { type AlertRow, findAlerts, hasNewerHelpAlert } from "../queries/alerts";
 import {
   claimDeliveries,
   type Lease,
@@ -71,6 +71,10 @@ export function startOutbox({ config, pool, clock, log, mailer, texter }: Basics
       return { status: "failed", error: "It could not be sent for 24 hours" };
     if (stopping) return { status: "pending" };
     try {
+      // A retried all-clear would otherwise arrive after the newer help alert and contradict it.
+      if (alert.kind === "safe" && (await hasNewerHelpAlert(pool, alert))) {
+        return { status: "failed", error: "You asked for help again before this could be sent" };
+      }
       return { status: "delivered", providerId: await transmit(alert, delivery, delayMs / SECOND_MS) };
     } catch (err) {
       log.warn({ err, channel: delivery.channel }, "a delivery failed");

@@ -39,6 +39,16 @@ export function listEarlierAlerts(
   );
 }
 
+export async function hasNewerHelpAlert(db: Db, { id, accountId }: AlertRow): Promise<boolean> {
+  const newer = await queryFirst(
+    db,
+    `SELECT id FROM alerts WHERE account_id = $1 AND kind = 'help'
+       AND position > (SELECT position FROM alerts WHERE id = $2) LIMIT 1`,
+    [accountId, id],
+  );
+  return newer !== null;
+}
+
 /** False if there already is an alert with this id. */
 export async function insertAlert(db: Db, alert: AlertRow): Promise<boolean> {
   const { id, accountId, sessionId, kind, senderName, senderPhone, message, channels } = alert;

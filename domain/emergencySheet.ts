@@ -43,7 +43,7 @@ const STYLES = new Html(`
   .allergy { padding: 9pt 12pt; border: 2pt solid #A3230F; border-radius: 10pt; }
   .allergy h2, .allergy strong { color: #A3230F; }
   .allergy strong { font-size: 16pt; }
-  dl { display: grid; grid-template-columns: repeat(auto-fit, minmax(105pt, 1fr)); gap: 6pt 14pt; }
+  dl { display: grid; grid-template-columns: repeat(auto-fill, minmax(105pt, 1fr)); gap: 6pt 14pt; }
   dt, footer, .muted { color: #4F5366; }
   dt, footer { font-size: 9.5pt; }
   dd { font-weight: 600; }

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { STACK_OPTIONS } from "@/components/shell/navigation";
 import { PlainCover } from "@/components/shell/Overlays";
-import { useAskedAddress } from "@/components/shell/useAskedAddress";
+import { RedirectAfterSignIn } from "@/components/shell/RedirectAfterSignIn";
 import { useApp } from "@/state/contexts";
 import { useAppFonts } from "@/ui/useAppFonts";
 
@@ -16,28 +16,30 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: "
 export default function RootLayout(): ReactNode {
   const { auth, device } = useApp();
   const { ready, holder, hasPin } = useStore(auth.store);
-  const started = useAppFonts() && ready;
-  useAskedAddress(started, hasPin);
+  const isReady = useAppFonts() && ready;
 
-  if (!started) return <PlainCover />;
   return (
     <ThemeProvider value={THEME}>
-      <Stack screenOptions={STACK_OPTIONS}>
-        <Stack.Protected guard={hasPin}>
-          <Stack.Screen name="(holder)" />
-        </Stack.Protected>
-        <Stack.Protected guard={holder !== null && !hasPin}>
-          <Stack.Screen name="set-pin" />
-        </Stack.Protected>
-        <Stack.Protected guard={holder === null}>
-          <Stack.Screen name="(auth)/welcome" />
-          <Stack.Screen name="(auth)/sign-in" />
-          <Stack.Screen name="(auth)/create-account" />
-        </Stack.Protected>
-        <Stack.Protected guard={device.tab !== null}>
-          <Stack.Screen name="console" />
-        </Stack.Protected>
-      </Stack>
+      {!isReady && <PlainCover />}
+      {isReady && (
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Protected guard={hasPin}>
+            <Stack.Screen name="(holder)" />
+          </Stack.Protected>
+          <Stack.Protected guard={holder !== null && !hasPin}>
+            <Stack.Screen name="set-pin" />
+          </Stack.Protected>
+          <Stack.Protected guard={holder === null}>
+            <Stack.Screen name="(auth)/welcome" />
+            <Stack.Screen name="(auth)/sign-in" />
+            <Stack.Screen name="(auth)/create-account" />
+          </Stack.Protected>
+          <Stack.Protected guard={device.tab !== null}>
+            <Stack.Screen name="console" />
+          </Stack.Protected>
+        </Stack>
+      )}
+      <RedirectAfterSignIn isReady={isReady} isSignedIn={hasPin} />
     </ThemeProvider>
   );
 }

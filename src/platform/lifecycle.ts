@@ -11,7 +11,12 @@ export const lifecycle: Lifecycle = {
   },
 
   onReconnect(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => {
+    // Android emits an event for every signal strength change, with an identical state.
+    let previousStateKey: string | undefined;
+    const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+      const stateKey = `${type} ${isConnected} ${isInternetReachable}`;
+      if (stateKey === previousStateKey) return;
+      previousStateKey = stateKey;
       if (isConnected) listener();
     });
     return () => subscription.remove();

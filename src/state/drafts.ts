@@ -69,7 +69,9 @@ export async function openDrafts(device: Device, vault: Vault): Promise<Drafts> 
 
     async attach(address, draft, field, pick) {
       if (device.phone) {
-        const files = Object.entries(draft.files).map(([key, { mime, bytes }]) => ({
+        const fieldValues = Object.values(draft.values);
+        const referencedFiles = Object.entries(draft.files).filter(([key]) => fieldValues.includes(key));
+        const files = referencedFiles.map(([key, { mime, bytes }]) => ({
           key,
           mime,
           base64: fromByteArray(bytes),

@@ -9,8 +9,8 @@ export interface Remote<Value> {
 }
 
 /**
- * Server data that is never cached: read when the screen comes into view or the connection returns, and
- * gone with the screen, so also at a lock. `load` must be memoised.
+ * Uncached server data. It loads when the screen gains focus, retries a failed load on reconnect, and is
+ * dropped on unmount, which includes the lock. `load` must be memoised.
  */
 export function useRemote<Value>(load: () => Promise<Value>): Remote<Value> {
   const { device } = useApp();
@@ -32,7 +32,7 @@ export function useRemote<Value>(load: () => Promise<Value>): Remote<Value> {
   useFocusEffect(
     useCallback(() => {
       void reload();
-      return device.lifecycle.onReconnect(reload);
+      return device.lifecycle.onReconnect(() => void latest.current?.catch(reload));
     }, [device, reload]),
   );
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Animated, Easing, StyleSheet, View } from "react-native";
 import { colors, radius, shadows, space } from "@/theme/tokens";
 import { Icon } from "./Icon";
@@ -54,22 +54,45 @@ export function HoldPanel({
   onPress,
 }: Props & { onTouch(): void; onHold(): void }): ReactNode {
   const [progress] = useState(() => new Animated.Value(0));
-  const fillTo = (toValue: number, duration: number) =>
-    Animated.timing(progress, { toValue, duration, easing: Easing.linear, useNativeDriver: false }).start();
+  // Pressable cancels `onLongPress` after 10 points of touch movement, so the hold has its own timer.
+  const holdTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const isHoldComplete = useRef(false);
 
-  function onPressIn() {
+  useEffect(() => () => clearTimeout(holdTimer.current), []);
+
+  function animateProgress(toValue: number, duration: number) {
+    Animated.timing(progress, { toValue, duration, easing: Easing.linear, useNativeDriver: false }).start();
+  }
+
+  function startHold() {
     onTouch();
-    fillTo(1, HOLD_MS);
+    animateProgress(1, HOLD_MS);
+    isHoldComplete.current = false;
+    clearTimeout(holdTimer.current);
+    holdTimer.current = setTimeout(() => {
+      isHoldComplete.current = true;
+      onHold();
+    }, HOLD_MS);
+  }
+
+  function cancelHold() {
+    clearTimeout(holdTimer.current);
+    animateProgress(0, 150);
+  }
+
+  function handlePress() {
+    if (!isHoldComplete.current) onPress();
   }
 
   return (
     <Touchable
       label={`${title}, ${text}`}
+      onPressIn={startHold}
+      onPressOut={cancelHold}
+      onPress={handlePress}
+      // Without an `onLongPress` handler, a touch browser's context menu interrupts the hold.
+      onLongPress={() => undefined}
       delayLongPress={HOLD_MS}
-      onPressIn={onPressIn}
-      onPressOut={() => fillTo(0, 150)}
-      onLongPress={onHold}
-      onPress={onPress}
       style={styles.panel}
     >
       <Animated.View

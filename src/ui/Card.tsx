@@ -1,6 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { colors, radius, shadows, space } from "@/theme/tokens";
+import { useDeferredItems } from "./useDeferredItems";
+
+/** About as many rows as fit under a screen's header on a phone. */
+const INITIAL_ROW_COUNT = 6;
 
 const styles = StyleSheet.create({
   surface: {
@@ -27,16 +31,15 @@ export function Divider(): ReactNode {
 
 /** Its children, with a hairline between each two. */
 export function Divided({ children, ...rest }: ViewProps): ReactNode {
+  const rows = useDeferredItems(Children.toArray(children).filter(isValidElement), INITIAL_ROW_COUNT);
   return (
     <View {...rest}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
     </View>
   );
 }

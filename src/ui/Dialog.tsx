@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef } from "react";
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { colors, radius, shadows, space } from "@/theme/tokens";
 import { useFocusReturn } from "./browserHooks";
 import { Button } from "./Button";
@@ -22,8 +22,10 @@ export function Dialog({ title, text, cancelLabel = "Cancel", onCancel, children
   useDismissKey(onCancel);
   useEffect(() => {
     Keyboard.dismiss();
+    // `focus` notifies a browser's screen reader, and the announcement notifies a phone's.
     panel.current?.focus();
-  }, []);
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim]}>

@@ -10,8 +10,11 @@ const VERBATIM = { autoCapitalize: "none", autoCorrect: false, spellCheck: false
 const KEYBOARDS = {
   words: { autoCapitalize: "sentences" },
   name: { autoCapitalize: "words", autoCorrect: false },
-  paragraph: { autoCapitalize: "sentences", multiline: true },
+  // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+  paragraph: { autoCapitalize: "sentences", multiline: true, scrollEnabled: false },
   verbatim: VERBATIM,
+  // On iOS's default keyboard, Smart Punctuation replaces quotes and hyphens even with `autoCorrect` off.
+  secret: { ...VERBATIM, keyboardType: "ascii-capable", smartInsertDelete: false },
   email: { ...VERBATIM, inputMode: "email" },
   url: { ...VERBATIM, inputMode: "url" },
   phone: { ...VERBATIM, inputMode: "tel" },

@@ -1,5 +1,12 @@
-import { type ReactNode, useRef, useState } from "react";
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+import { memo, type ReactNode, useCallback, useEffect, useRef, useState } from "react";
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { colors, fonts, radius, space } from "@/theme/tokens";
 import { useKeyDown } from "./browserHooks";
 import { cardSurface } from "./Card";
@@ -19,50 +26,66 @@ interface Props {
   onSubmit(pin: string): void;
 }
 
+interface DigitKeyProps {
+  digit: string;
+  size: number;
+  onPress(digit: string): void;
+}
+
 const ROWS = ["123", "456", "789"];
+
+const getKeyStyle = (size: number) => [styles.key, { width: Math.max(size, 64), height: size }];
+
+const DigitKey = memo(function DigitKey({ digit, size, onPress }: DigitKeyProps): ReactNode {
+  return (
+    <Touchable label={digit} onPress={() => onPress(digit)} style={[cardSurface, getKeyStyle(size)]}>
+      <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.digit}>
+        {digit}
+      </Text>
+    </Touchable>
+  );
+});
 
 export function PinPad({ maxDigits, submitLabel, error, busy, listening, onSubmit }: Props): ReactNode {
   const [pin, setPin] = useState("");
   const submitKey = useRef<View>(null);
   const { height } = useWindowDimensions();
   const keySize = height < 640 ? 52 : height < 780 ? 64 : 76;
-  const key = [styles.key, { width: Math.max(keySize, 64), height: keySize }];
+  const progressLabel = `${pin.length} digits entered`;
 
-  const type = (digit: string) => setPin((typed) => (typed + digit).slice(0, maxDigits));
-  const erase = () => setPin((typed) => typed.slice(0, -1));
+  const appendDigit = useCallback(
+    (digit: string) => setPin((previous) => (previous + digit).slice(0, maxDigits)),
+    [maxDigits],
+  );
+  const removeLastDigit = () => setPin((previous) => previous.slice(0, -1));
 
-  function submit() {
+  function submitPin() {
     if (busy) return;
     setPin("");
     onSubmit(pin);
   }
 
-  useKeyDown((pressed) => {
+  useKeyDown((key) => {
     if (!listening) return;
-    if (pressed === "Backspace") erase();
-    if (!/^\d$/.test(pressed)) return;
-    type(pressed);
+    if (key === "Backspace") removeLastDigit();
+    if (!/^\d$/.test(key)) return;
+    appendDigit(key);
     // So that Enter submits, whichever control had the focus.
     submitKey.current?.focus();
   });
 
-  const digitKey = (digit: string) => (
-    <Touchable key={digit} label={digit} onPress={() => type(digit)} style={[cardSurface, key]}>
-      <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.digit}>
-        {digit}
-      </Text>
-    </Touchable>
+  // VoiceOver ignores `aria-live`.
+  useEffect(() => {
+    if (Platform.OS === "ios" && pin) AccessibilityInfo.announceForAccessibility(progressLabel);
+  }, [pin, progressLabel]);
+
+  const renderDigitKey = (digit: string) => (
+    <DigitKey key={digit} digit={digit} size={keySize} onPress={appendDigit} />
   );
 
   return (
     <View style={[styles.pad, { gap: keySize < 64 ? 6 : space.md }]}>
-      <View
-        accessible
-        role="img"
-        aria-label={`${pin.length} digits entered`}
-        aria-live="polite"
-        style={styles.dots}
-      >
+      <View accessible role="img" aria-label={progressLabel} aria-live="polite" style={styles.dots}>
         {Array.from({ length: maxDigits }, (_, index) => (
           <View key={index} style={[styles.dot, index < pin.length && styles.filledDot]} />
         ))}
@@ -72,20 +95,20 @@ export function PinPad({ maxDigits, submitLabel, error, busy, listening, onSubmi
       </View>
       {ROWS.map((row) => (
         <View key={row} style={styles.row}>
-          {[...row].map(digitKey)}
+          {[...row].map(renderDigitKey)}
         </View>
       ))}
       <View style={styles.row}>
-        <Touchable label="Erase the last digit" onPress={erase} style={key}>
+        <Touchable label="Erase the last digit" onPress={removeLastDigit} style={getKeyStyle(keySize)}>
           <Icon name="backspace-outline" size={28} />
         </Touchable>
-        {digitKey("0")}
+        {renderDigitKey("0")}
         <Touchable
           ref={submitKey}
           label={submitLabel}
           aria-busy={busy}
-          onPress={submit}
-          style={[key, styles.submit]}
+          onPress={submitPin}
+          style={[getKeyStyle(keySize), styles.submit]}
         >
           {busy ? (
             <ActivityIndicator aria-hidden color={colors.white} />

@@ -41,6 +41,7 @@ export function Page({
   const surround = use(SurroundContext);
   const wide = useWide();
 
+  const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const column = [styles.column, { maxWidth: sizes[width] }, wide && width === "page" && styles.wideColumn];
   const bottom = insets.bottom + space.xl + (surround === "dock" ? DOCK_CLEARANCE : 0);
   const content = [
@@ -54,10 +55,7 @@ export function Page({
   }
 
   return (
-    <View
-      role="main"
-      style={[styles.fill, { paddingTop: insets.top }, plain && styles.plain, plain && wide && styles.sheet]}
-    >
+    <View role="main" style={[styles.fill, safeArea, plain && styles.plain, plain && wide && styles.sheet]}>
       {!plain && surround !== "sidebar" && <Wash />}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, centered && styles.centered]}>
         {layout === "fixed" ? (

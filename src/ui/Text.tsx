@@ -9,19 +9,27 @@ interface Props extends TextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-const variants = StyleSheet.create(type);
-
 export function Text({ variant = "body", color, centered, headingLevel, style, ...rest }: Props): ReactNode {
-  const usualColor = variant === "secondary" || variant === "kicker" ? colors.muted : colors.ink;
+  const defaultColorStyle = variant === "secondary" || variant === "kicker" ? styles.muted : styles.primary;
   return (
     <NativeText
       {...(headingLevel && { role: "heading", "aria-level": headingLevel })}
       {...rest}
       style={[
         variants[variant],
-        { color: color ?? usualColor, textAlign: centered ? "center" : "left" },
+        color ? { color } : defaultColorStyle,
+        centered ? styles.centered : styles.leftAligned,
         style,
       ]}
     />
   );
 }
+
+const variants = StyleSheet.create(type);
+
+const styles = StyleSheet.create({
+  primary: { color: colors.ink },
+  muted: { color: colors.muted },
+  centered: { textAlign: "center" },
+  leftAligned: { textAlign: "left" },
+});

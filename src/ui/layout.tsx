@@ -65,8 +65,9 @@ export function Split({
 
 /** Keeps what lies under a dialog or the lock away from the keyboard and from screen readers. */
 export function Underneath({ covered, children }: { covered: boolean; children: ReactNode }): ReactNode {
+  // If this view were collapsable, each change of `covered` would reparent the native navigator inside it.
   return (
-    <View aria-hidden={covered} {...{ inert: covered }} style={styles.fill}>
+    <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={styles.fill}>
       {children}
     </View>
   );

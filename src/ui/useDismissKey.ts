@@ -1,13 +1,6 @@
-import { useEffect } from "react";
-import { BackHandler } from "react-native";
+import { useHardwareBack } from "./useHardwareBack";
 
 /** Android's Back button, or Escape in a browser. */
 export function useDismissKey(onDismiss: () => void): void {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useHardwareBack(onDismiss);
 }

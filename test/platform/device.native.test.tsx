@@ -177,6 +177,18 @@ test("presence and reconnects are passed on until cancelled", () => {
   expect(subscription.remove).toHaveBeenCalledTimes(2);
 });
 
+test("onReconnect ignores a network event whose state is unchanged", () => {
+  const listener = jest.fn();
+  device.lifecycle.onReconnect(listener);
+  const [emitNetworkState] = addNetworkStateListener.mock.lastCall;
+  const state = { type: "WIFI", isConnected: true, isInternetReachable: true };
+
+  emitNetworkState(state);
+  emitNetworkState(state);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 test("the app switcher gets a full blur on iOS, and on Android a secure window for each new activity", () => {
   ["background", "active"].forEach(enterState);
   expect(enableAppSwitcherProtectionAsync.mock.calls).toEqual(onAndroid ? [] : [[1]]);

@@ -6,24 +6,12 @@ import { fireEvent, screen, within } from "expo-router/testing-library";
 import { Platform } from "react-native";
 import { PLACE } from "../device/testDevice";
 import { documentForm, fileOf, textOf } from "../edits";
-import { createWorld, EMAIL, PIN, SAM_PHONE, startFamily, WRONG_PIN } from "../world";
+import { createWorld, EMAIL, PIN, SAM_PHONE, WRONG_PIN } from "../world";
 import { pickDate } from "./datePicker";
-import { showApp, wholeTree } from "./showApp";
+import { renderLockedApp, renderUnlockedApp, showApp, wholeTree } from "./showApp";
 
 const PRIVATE = /Maya|Peanuts|Okafor|555.?0187|example\.org|file:/;
 const expectText = (text: string | RegExp) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
-
-async function launched(views = {}) {
-  const world = await startFamily();
-  await world.phone.launch();
-  return { ...world, ...(await showApp(world, views)) };
-}
-
-async function unlocked(views = {}) {
-  const app = await launched(views);
-  await app.enterPin();
-  return app;
-}
 
 async function holdToSend({ perform }, duration = SECOND_MS) {
   await userEvent.longPress(screen.getByLabelText(/^Hold to send alert/), { duration });
@@ -51,7 +39,7 @@ test("a parent creates an account and chooses a PIN", async () => {
 });
 
 test("five wrong PINs lock out for 5 minutes, during which a one-second hold sends the alert", async () => {
-  const app = await launched();
+  const app = await renderLockedApp();
   for (let tries = 0; tries < 5; tries++) await app.enterPin(WRONG_PIN);
   expectText("Locked for 5 minutes");
   expect(screen.queryByLabelText("Unlock")).toBeNull();
@@ -71,7 +59,7 @@ test("five wrong PINs lock out for 5 minutes, during which a one-second hold sen
 });
 
 test("an alert held with no signal offers the composer, without recipients", async () => {
-  const app = await launched();
+  const app = await renderLockedApp();
   app.phone.goOffline();
   await holdToSend(app);
   expectText("Alert queued");
@@ -85,7 +73,7 @@ test("an alert held with no signal offers the composer, without recipients", asy
 });
 
 test("Send Alert shows the map and the contacts, and then each one's status", async () => {
-  const { press, type, messages } = await unlocked();
+  const { press, type, messages } = await renderUnlockedApp();
   await press(/^Send Alert, Your location/);
   expect(screen.getByTestId("map", { includeHiddenElements: true }).props).toMatchObject({ lat: PLACE.lat });
   expect(screen.getByLabelText(/^Sam Okafor/)).toBeChecked();
@@ -100,7 +88,7 @@ test("Send Alert shows the map and the contacts, and then each one's status", as
 });
 
 test("a member is added with a date of birth and an allergy, which Responder view shows", async () => {
-  const { press, type, perform, serverFamily } = await unlocked();
+  const { press, type, perform, serverFamily } = await renderUnlockedApp();
   await press(/^Add member/);
   type("Name", "Theo");
   await press(/^Date of birth/);
@@ -120,7 +108,7 @@ test("a member is added with a date of birth and an allergy, which Responder vie
 });
 
 test("a contact is picked from the address book, and its number shown in full before saving", async () => {
-  const { press, serverFamily } = await unlocked();
+  const { press, serverFamily } = await renderUnlockedApp();
   for (const label of [/^Maya/, "Contacts", "Add contact", "Pick from my contacts"]) await press(label);
   expectText(/\+1 202 555 0143/);
   await press("Save");
@@ -129,7 +117,7 @@ test("a contact is picked from the address book, and its number shown in full be
 });
 
 test("a licence is photographed across a lock, which hides everything, and opens in the viewer", async () => {
-  const { phone, press, type, perform, enterPin } = await unlocked();
+  const { phone, press, type, perform, enterPin } = await renderUnlockedApp();
   const shoot = (side) =>
     perform(() => fireEvent.press(within(screen.getByLabelText(side)).getByLabelText("Camera")));
   for (const label of [/^Maya/, "Locker", "Add document", "Licence"]) await press(label);
@@ -155,7 +143,7 @@ test("a licence is photographed across a lock, which hides everything, and opens
 });
 
 test("a password is masked until tapped, covered in the app switcher, and masked again on return", async () => {
-  const { phone, press, perform, wait, clock } = await unlocked();
+  const { phone, press, perform, wait, clock } = await renderUnlockedApp();
   const body = { service: "Bank", secret: "hunter2", updatedAt: toInstant(clock.now()) };
   await perform(() => phone.holder.backend.call("passwords.put", { params: { id: randomUUID() }, body }));
   for (const label of ["Passwords", /^Bank/]) await press(label);
@@ -175,7 +163,7 @@ test("a password is masked until tapped, covered in the app switcher, and masked
 });
 
 test("every screen draws on a phone, and the lock leaves nothing private of any of them", async () => {
-  const { phone, memberId, samId, perform } = await unlocked();
+  const { phone, memberId, samId, perform } = await renderUnlockedApp();
   const card = documentForm({ memberId, title: "Maya’s card", front: fileOf("front") });
   await perform(() => phone.save(card));
   const addresses = [
@@ -198,7 +186,7 @@ test("every screen draws on a phone, and the lock leaves nothing private of any 
 
 test("a screen that crashes still offers the alert", async () => {
   const logged = jest.spyOn(console, "error").mockImplementation(() => undefined);
-  const app = await unlocked({
+  const app = await renderUnlockedApp({
     Map() {
       throw new Error("The map has no key");
     },

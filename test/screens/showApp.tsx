@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { AppProviders } from "@/components/shell/AppProviders";
 import type { NativeViews } from "@/ui/nativeViews";
 import type { ManualClock } from "../manualClock";
-import { PIN, type User } from "../world";
+import { PIN, startFamily, type User } from "../world";
 
 const VIEWS: NativeViews = {
   Map: (props) => <View testID="map" {...props} />,
@@ -64,4 +64,16 @@ export async function showApp({ phone, clock }: { phone: User; clock: ManualCloc
     type: (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text),
     wait: (ms: number) => perform(() => clock.jump(ms)),
   };
+}
+
+export async function renderLockedApp(views = {}) {
+  const world = await startFamily();
+  await world.phone.launch();
+  return { ...world, ...(await showApp(world, views)) };
+}
+
+export async function renderUnlockedApp(views = {}) {
+  const app = await renderLockedApp(views);
+  await app.enterPin();
+  return app;
 }

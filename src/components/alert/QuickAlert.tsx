@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { hasContactEdits } from "@/services/alerts/alertQueue";
 import { useApp, useHolder } from "@/state/contexts";
 import { HoldPanel } from "@/ui/AlertPanel";
+import { useHardwareBack } from "@/ui/useHardwareBack";
 import { AlertStatus } from "./AlertStatus";
 import { UnsentAlerts } from "./UnsentAlerts";
 
@@ -50,11 +51,13 @@ function HoldToSend({ onRaised }: { onRaised(id: string): void }): ReactNode {
   );
 }
 
-/** Gives a page the one-gesture alert for its footer, and takes its place to show how that alert fares. */
+/** Passes the hold-to-send footer to `children`, and replaces them with the status of the alert it sends. */
 export function QuickAlert({ children }: { children(holdToSend: ReactNode): ReactNode }): ReactNode {
   const [shownId, setShownId] = useState<string | null>(null);
-  if (shownId)
-    return <AlertStatus id={shownId} family={null} onClose={() => setShownId(null)} onRaised={setShownId} />;
+  const closeStatus = () => setShownId(null);
+  useHardwareBack(shownId ? closeStatus : undefined);
+
+  if (shownId) return <AlertStatus id={shownId} family={null} onClose={closeStatus} onRaised={setShownId} />;
   return children(
     <>
       <UnsentAlerts onOpen={setShownId} />

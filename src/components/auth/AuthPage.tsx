@@ -6,6 +6,7 @@ import { Column } from "@/ui/layout";
 import { Mark } from "@/ui/Mark";
 import { Page } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
+import { useHardwareBack } from "@/ui/useHardwareBack";
 
 /** What the step around a sign-in or PIN page decides. */
 export interface AuthFrame {
@@ -23,6 +24,7 @@ interface Props extends AuthFrame {
 /** The centred page of the welcome, sign-in and PIN steps. */
 export function AuthPage({ title, kicker, text, onBack, footer, children }: Props): ReactNode {
   const isShort = useWindowDimensions().height < 700;
+  useHardwareBack(onBack);
   return (
     <Page
       pageTitle={title}

@@ -1,10 +1,12 @@
 import { isExhausted } from "@domain/pin";
 import { type ReactNode, useState } from "react";
+import { BackHandler } from "react-native";
 import { useStore } from "zustand";
 import { useApp, useHolder } from "@/state/contexts";
 import { useHoldEnd } from "@/state/useHoldEnd";
 import { Button } from "@/ui/Button";
 import { Inline } from "@/ui/layout";
+import { useHardwareBack } from "@/ui/useHardwareBack";
 import { useSignOut } from "../account/useSignOut";
 import { QuickAlert } from "../alert/QuickAlert";
 import { SignInSteps } from "../auth/SignInSteps";
@@ -22,6 +24,8 @@ export function LockCover(): ReactNode {
   const wasReset = useHoldEnd() !== null;
   const signOut = useSignOut();
   const [step, setStep] = useState<Step>("unlock");
+  // By default, Back would pop the hidden navigator under this overlay.
+  useHardwareBack(BackHandler.exitApp);
 
   const otherWays = (
     <Inline gap={0} style={{ justifyContent: "center" }}>

@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@domain/clock";
+import { MINUTE_MS, SECOND_MS } from "@domain/clock";
 import { formatCountdown } from "@domain/dates";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
@@ -13,7 +13,8 @@ import { PinStep } from "./PinStep";
 export function UnlockStep({ footer, children }: { footer: ReactNode; children: ReactNode }): ReactNode {
   const { lock } = useHolder();
   const { tries, changedElsewhere } = useStore(lock.store);
-  const waitMs = (tries.lockedUntil ?? 0) - useNow(SECOND_MS);
+  const now = useNow(tries.lockedUntil === null ? MINUTE_MS : SECOND_MS);
+  const waitMs = (tries.lockedUntil ?? 0) - now;
 
   if (waitMs > 0) {
     return (

@@ -31,7 +31,7 @@ function PasswordPrompt({
         <View style={styles.prompt}>
           <Field
             label="PDF password"
-            keyboard="verbatim"
+            keyboard="secret"
             value={typed}
             onChange={setTyped}
             onSubmit={submit}

@@ -9,6 +9,10 @@ import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Field } from "@/ui/Field";
 import { SectionLabel } from "@/ui/SectionLabel";
+import { useDeferredItems } from "@/ui/useDeferredItems";
+
+/** The rows are below the first screen of the form. */
+const INITIAL_ROW_COUNT = 2;
 
 const FIELD_LABELS: Record<HealthType, { text: string; detail: string }> = {
   allergy: { text: "Allergic to", detail: "Reaction and what to do" },
@@ -21,6 +25,8 @@ export function HealthRows({ type, form }: { type: HealthType; form: Form<Member
   const { crypto } = useApp().device;
   const [addedId, setAddedId] = useState<string>();
   const { health } = form.values;
+  const rowsOfType = health.filter((row) => row.type === type);
+  const renderedRows = useDeferredItems(rowsOfType, INITIAL_ROW_COUNT);
 
   function add() {
     const id = newId(crypto);
@@ -39,22 +45,20 @@ export function HealthRows({ type, form }: { type: HealthType; form: Form<Member
   return (
     <>
       <SectionLabel>{HEALTH_HEADINGS[type]}</SectionLabel>
-      {health
-        .filter((row) => row.type === type)
-        .map((row) => (
-          <Card key={row.id}>
-            <Field autoFocus={row.id === addedId} {...field(row, "text")} />
-            <Field {...field(row, "detail")} />
-            <Button
-              look="plain"
-              size="compact"
-              icon="trash-outline"
-              label="Remove"
-              spokenLabel={`Remove ${row.text || type}`}
-              onPress={() => form.set({ health: health.filter((other) => other !== row) })}
-            />
-          </Card>
-        ))}
+      {renderedRows.map((row) => (
+        <Card key={row.id}>
+          <Field autoFocus={row.id === addedId} {...field(row, "text")} />
+          <Field {...field(row, "detail")} />
+          <Button
+            look="plain"
+            size="compact"
+            icon="trash-outline"
+            label="Remove"
+            spokenLabel={`Remove ${row.text || type}`}
+            onPress={() => form.set({ health: health.filter((other) => other !== row) })}
+          />
+        </Card>
+      ))}
       <Button look="quiet" size="compact" icon="add" label={`Add ${type}`} onPress={add} />
     </>
   );

@@ -13,9 +13,12 @@ import { Title } from "@/ui/Header";
 import { Page } from "@/ui/Screen";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { Text } from "@/ui/Text";
+import { useDeferredItems } from "@/ui/useDeferredItems";
 import { goBack } from "../shell/navigation";
 import { useDial } from "../shell/useDial";
 import { MemberAvatar } from "./MemberAvatar";
+
+const INITIAL_FACT_COUNT = 6;
 
 interface Fact {
   text: string | null;
@@ -23,6 +26,7 @@ interface Fact {
 }
 
 function Facts({ facts, color }: { facts: Fact[]; color?: string }): ReactNode {
+  const renderedFacts = useDeferredItems(facts, INITIAL_FACT_COUNT);
   if (facts.length === 0) {
     return (
       <Text variant="responderDetail" color={colors.muted}>
@@ -30,7 +34,7 @@ function Facts({ facts, color }: { facts: Fact[]; color?: string }): ReactNode {
       </Text>
     );
   }
-  return facts.map(({ text, detail }, index) => (
+  return renderedFacts.map(({ text, detail }, index) => (
     <View key={index}>
       <Text variant="responderFact" color={color}>
         {text}

@@ -61,7 +61,7 @@ export function PasswordForm({ entry }: { entry?: PasswordEntry }): ReactNode {
     >
       <Field label="Service" placeholder="School portal" onSubmit={save} {...form.field("service")} />
       {SECRET_FIELDS.map(({ name, label }) => (
-        <Field key={name} label={label} keyboard="verbatim" onSubmit={save} {...form.field(name)} />
+        <Field key={name} label={label} keyboard="secret" onSubmit={save} {...form.field(name)} />
       ))}
       <Field label="Website" keyboard="url" onSubmit={save} {...form.field("url")} />
       <Field label="Notes" keyboard="paragraph" {...form.field("notes")} />

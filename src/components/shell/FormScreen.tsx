@@ -14,7 +14,7 @@ interface Props {
   kicker?: string;
   /** Where Close leads when the form was opened by its address. */
   parent: Href;
-  form: Pick<DraftForm<object>, "busy" | "error" | "hasChanges" | "discard">;
+  form: Pick<DraftForm<object>, "busy" | "error" | "hasFieldErrors" | "hasChanges" | "discard">;
   saveLabel?: string;
   onSave(): void;
   children: ReactNode;
@@ -48,9 +48,11 @@ export function FormScreen({
   // The sidebar and a browser's Back button cannot be held up by a question.
   useOnLeave(() => form.hasChanges() && toasts.problem("Not saved yet. The form keeps what you typed."));
 
+  // A phone scrolls only to text inputs, so an invalid date or file field may be off screen.
+  const footerError = form.hasFieldErrors ? "Check what is marked above, then save again." : form.error;
   const footer = (
     <>
-      <ErrorText>{form.error}</ErrorText>
+      <ErrorText>{footerError}</ErrorText>
       <Button label={saveLabel} busy={form.busy} onPress={onSave} />
     </>
   );

@@ -1,28 +1,38 @@
-import { router, usePathname } from "expo-router";
-import type { ReactNode } from "react";
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
 import { Dock, DockAlertButton, DockTab } from "@/ui/Dock";
 
-export function MainDock(): ReactNode {
-  const pathname = usePathname();
+const TABS = {
+  index: { label: "Home", path: "/", icon: "home" },
+  locker: { label: "Locker", path: "/locker", icon: "folder" },
+  passwords: { label: "Passwords", path: "/passwords", icon: "key" },
+  settings: { label: "Settings", path: "/settings", icon: "settings" },
+} as const;
 
-  function tab(label: string, address: string, icon: "home" | "folder" | "key" | "settings") {
-    const current = pathname === address;
+export const MainDock = memo(function MainDock({
+  selectedRouteName,
+}: {
+  selectedRouteName: string | undefined;
+}): ReactNode {
+  function renderTab(routeName: keyof typeof TABS) {
+    const { label, path, icon } = TABS[routeName];
+    const isSelected = routeName === selectedRouteName;
     return (
       <DockTab
-        key={label}
+        key={routeName}
         label={label}
-        icon={current ? icon : `${icon}-outline`}
-        current={current}
-        onPress={() => router.navigate(address)}
+        icon={isSelected ? icon : `${icon}-outline`}
+        current={isSelected}
+        onPress={() => router.navigate(path)}
       />
     );
   }
 
   return (
     <Dock
-      left={[tab("Home", "/", "home"), tab("Locker", "/locker", "folder")]}
+      left={[renderTab("index"), renderTab("locker")]}
       centre={<DockAlertButton label="Send Alert" onPress={() => router.push("/alert")} />}
-      right={[tab("Passwords", "/passwords", "key"), tab("Settings", "/settings", "settings")]}
+      right={[renderTab("passwords"), renderTab("settings")]}
     />
   );
-}
+});

@@ -43,7 +43,7 @@ export function Sidebar(): ReactNode {
   const members = useStore(family.store, (state) => state.family?.members) ?? [];
   const pathname = usePathname();
   const signOut = useSignOut();
-  const { top } = useSafeAreaInsets();
+  const { top, left } = useSafeAreaInsets();
 
   const link = (address: string) => ({
     current: pathname === address || pathname.startsWith(`${address}/`),
@@ -59,7 +59,7 @@ export function Sidebar(): ReactNode {
     <View
       role="navigation"
       aria-label="Main"
-      style={[cardSurface, styles.sidebar, { marginTop: top + space.xl }]}
+      style={[cardSurface, styles.sidebar, { marginTop: top + space.xl, marginLeft: left + space.xl }]}
     >
       <ScrollView contentContainerStyle={styles.group}>
         <View style={styles.brand}>
@@ -99,7 +99,7 @@ export function Sidebar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sidebar: { width: sizes.sidebar, marginLeft: space.xl, marginBottom: space.xl },
+  sidebar: { width: sizes.sidebar, marginBottom: space.xl },
   group: { padding: space.md, gap: 2 },
   brand: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.sm },
   item: {

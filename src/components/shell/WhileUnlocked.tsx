@@ -1,4 +1,4 @@
-import { useIsFocused } from "expo-router";
+import { useNavigationState } from "expo-router/react-navigation";
 import type { ReactElement, ReactNode } from "react";
 import { useStore } from "zustand";
 import { FamilyContext, useHolder } from "@/state/contexts";
@@ -54,11 +54,18 @@ export function privateScreen({
   return isNavigator ? children : <WhileUnlocked>{children}</WhileUnlocked>;
 }
 
-function WhileFocused({ children }: { children: ReactNode }): ReactNode {
-  return useIsFocused() && <WhileUnlocked>{children}</WhileUnlocked>;
+interface TabLayoutProps {
+  route: { key: string };
+  children: ReactElement;
 }
 
-/** The same for tabs. A browser stacks them all, so those behind would show through and take the focus. */
-export function privateTab({ children }: { children: ReactElement }): ReactElement {
-  return <WhileFocused>{children}</WhileFocused>;
+// Not `useIsFocused`, which is also false under a pushed screen, where the tab shows during transitions.
+function WhileTabSelected({ route, children }: TabLayoutProps): ReactNode {
+  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
+  return isSelected && <WhileUnlocked>{children}</WhileUnlocked>;
+}
+
+/** The tab navigator's `screenLayout`. Unselected tabs render nothing, since a browser keeps them focusable. */
+export function renderPrivateTab({ route, children }: TabLayoutProps): ReactElement {
+  return <WhileTabSelected route={route}>{children}</WhileTabSelected>;
 }

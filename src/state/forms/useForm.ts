@@ -16,6 +16,7 @@ export interface Form<Values> {
   busy: boolean;
   /** What went wrong that is no field's fault. */
   error: string | null;
+  hasFieldErrors: boolean;
   set(change: Partial<Values>): void;
   /** The props of the input for one value. */
   field<Name extends keyof Values & string>(
@@ -64,6 +65,7 @@ function useControls<Values extends object>(
   return {
     ...{ values, busy, set, fault },
     error: failure.message,
+    hasFieldErrors: Object.keys(failure.fields).length > 0,
     field: (name) => ({
       ...fault(name),
       value: values[name],

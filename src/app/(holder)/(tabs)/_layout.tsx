@@ -1,7 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { MainDock } from "@/components/shell/MainDock";
-import { privateTab } from "@/components/shell/WhileUnlocked";
+import { renderPrivateTab } from "@/components/shell/WhileUnlocked";
 import { useWide } from "@/ui/layout";
 import { SurroundContext } from "@/ui/Screen";
 
@@ -12,8 +12,8 @@ export default function TabsLayout(): ReactNode {
       <Tabs
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}
-        screenLayout={privateTab}
-        tabBar={() => !wide && <MainDock />}
+        screenLayout={renderPrivateTab}
+        tabBar={({ state }) => !wide && <MainDock selectedRouteName={state.routes[state.index]?.name} />}
       />
     </SurroundContext>
   );

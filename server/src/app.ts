@@ -1,4 +1,3 @@
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import Fastify, { type FastifyInstance, LogController } from "fastify";
 import { HOUR_MS, MINUTE_MS } from "@domain/clock";
@@ -7,8 +6,9 @@ import { MAX_JSON_BODY_BYTES } from "@domain/limits";
 import type { Context } from "./context";
 import { logRequest } from "./lib/logging";
 import { sendRefusal } from "./lib/refusals";
+import { registerSecurityHeaders } from "./lib/securityHeaders";
 import { registerApi } from "./routes";
-import { isPageRequest, registerWebApp, securityHeaders } from "./routes/webApp";
+import { isPageRequest, registerWebApp } from "./routes/webApp";
 
 /** The API, and the built web app if `webDir` holds one. */
 export async function buildApp(context: Context, webDir?: string): Promise<FastifyInstance> {
@@ -43,7 +43,7 @@ export async function buildApp(context: Context, webDir?: string): Promise<Fasti
     throw new ApiError("NOT_FOUND");
   });
 
-  await app.register(helmet, securityHeaders(context.config));
+  registerSecurityHeaders(app, context.config);
   await app.register(multipart);
   if (webDir) await registerWebApp(app, webDir);
   registerApi(app, context);

@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { createManualClock } from "../../test/manualClock";
@@ -50,6 +51,23 @@ describe.each(["sendAlert", "sendNotice", "sendDocuments"])("%s", (method) => {
     await startMailer(`smtp://ada%40example.org:p%2Fa+ss%25@127.0.0.1:${port}`)[method](RECIPIENT, EMAIL);
     expect(sessions).toMatchObject([{ user: { username: "ada@example.org", password: "p/a+ss%" } }]);
   });
+});
+
+test("recipients of one encoded alert each get only their own address in the To header", async () => {
+  const toHeaders = [];
+  const { port } = await startSmtpServer({
+    async onData(stream, _session, done) {
+      const { to } = await simpleParser(stream);
+      toHeaders.push(to.text);
+      done();
+    },
+  });
+  const mailer = startMailer(`smtp://127.0.0.1:${port}`);
+  const recipients = [RECIPIENT, "o'brien+home@example.org"];
+
+  for (const recipient of recipients) await mailer.sendAlert(recipient, EMAIL);
+
+  expect(toHeaders).toEqual(recipients);
 });
 
 test("an alert is sent while codes and attachments are stalled on the mail server", async () => {

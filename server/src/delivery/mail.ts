@@ -1,5 +1,6 @@
 import { createTransport, type NodemailerError, type SendMailOptions } from "nodemailer";
 import MailComposer from "nodemailer/lib/mail-composer";
+import MimeNode from "nodemailer/lib/mime-node";
 import { parseConnectionUrl } from "nodemailer/lib/shared";
 import { type Clock, MINUTE_MS, SECOND_MS } from "@domain/clock";
 import type { Config } from "../config";
@@ -13,11 +14,20 @@ const MESSAGE_TOO_LARGE = 552;
 
 /** Each kind of mail has connections of its own, so that nothing waits in front of an alert. */
 export interface Mailer {
-  /** Gives the message's id. At most `SMTP_CONNECTIONS` at a time. */
+  /**
+   * Returns the Message-ID. Calls with the same `email` object share its MIME encoding and Message-ID.
+   * The caller limits concurrency to `SMTP_CONNECTIONS`.
+   */
   sendAlert(to: string, email: Email): Promise<string>;
   sendNotice(to: string, email: Email): Promise<unknown>;
   sendDocuments(to: string, email: Email): Promise<unknown>;
   close(): Promise<void>;
+}
+
+/** A complete MIME message except for its To header. */
+interface EncodedEmail {
+  messageId: string;
+  bytes: Buffer;
 }
 
 export function smtpSettings(url: string): SmtpSettings {
@@ -56,22 +66,33 @@ export function createMailer({ config, clock, log }: { config: Config; clock: Cl
   const notices = createTransport({ ...settings, pool: true, maxRequeues: 1, socketTimeout: 15 * SECOND_MS });
   const documents = createTransport({ ...settings, socketTimeout: MINUTE_MS });
 
-  const address = (to: string, email: Email): SendMailOptions => ({
+  const encodingCache = new WeakMap<Email, Promise<EncodedEmail>>();
+
+  const buildMailOptions = (email: Email, to?: string): SendMailOptions => ({
     ...email,
     from: config.MAIL_FROM,
-    to: { name: "", address: to },
+    to: to && { name: "", address: to },
     date: new Date(clock.now()),
     headers: { "Auto-Submitted": "auto-generated" },
   });
 
+  async function encodeEmail(email: Email): Promise<EncodedEmail> {
+    const message = new MailComposer(buildMailOptions(email)).compile();
+    return { messageId: message.messageId(), bytes: await message.build() };
+  }
+
   return {
     async sendAlert(to, email) {
-      const message = new MailComposer(address(to, email)).compile();
-      await alerts.send(message.getEnvelope(), await message.build()).catch(rethrow);
-      return message.messageId();
+      const encoding = encodingCache.get(email) ?? encodeEmail(email);
+      encodingCache.set(email, encoding);
+      const { messageId, bytes } = await encoding;
+      const envelope = new MimeNode().setEnvelope({ from: config.MAIL_FROM, to }).getEnvelope();
+      const recipientHeader = Buffer.from(`To: <${envelope.to[0]}>\r\n`);
+      await alerts.send(envelope, Buffer.concat([recipientHeader, bytes])).catch(rethrow);
+      return messageId;
     },
-    sendNotice: (to, email) => notices.sendMail(address(to, email)).catch(rethrow),
-    sendDocuments: (to, email) => documents.sendMail(address(to, email)).catch(rethrow),
+    sendNotice: (to, email) => notices.sendMail(buildMailOptions(email, to)).catch(rethrow),
+    sendDocuments: (to, email) => documents.sendMail(buildMailOptions(email, to)).catch(rethrow),
     close() {
       notices.close();
       return alerts.close();

@@ -1,11 +1,9 @@
 import { randomUUID } from "node:crypto";
 import pLimit from "p-limit";
 import { ALERT_RETRY_PERIOD_MS, type Channel, CHANNELS } from "@domain/alert";
-import { alertText } from "@domain/alertText";
 import { backoffMs, SECOND_MS } from "@domain/clock";
 import type { Basics, Transports } from "../context";
 import { startRoutine, waitAtMost } from "../lib/timing";
-import { alertEmail } from "../messages/alert";
 import { type AlertRow, findAlerts, hasNewerHelpAlert } from "../queries/alerts";
 import {
   claimDeliveries,
@@ -15,6 +13,7 @@ import {
   renewLeases,
   saveOutcome,
 } from "../queries/outbox";
+import { createAlertSender } from "./alertSender";
 import { toSendFailure } from "./failure";
 import { matchReceipts } from "./receipts";
 import { ALERT_TEXTS_AT_ONCE } from "./sms";
@@ -38,6 +37,7 @@ export interface Outbox {
 }
 
 export function startOutbox({ config, pool, clock, log, mailer, texter }: Basics & Transports): Outbox {
+  const sendDelivery = createAlertSender({ mailer, texter });
   const serverId = randomUUID();
   const lease = () => ({ serverId, until: clock.now() + LEASE_MS });
   // A lane for each channel, so that a dead one never delays the other.
@@ -52,19 +52,6 @@ export function startOutbox({ config, pool, clock, log, mailer, texter }: Basics
   const heldIds = () => [...lanes.sms.sending.keys(), ...lanes.email.sending.keys(), ...unsaved.keys()];
   let stopping = false;
 
-  /** Worded as it leaves, so that its ages include any time spent here. */
-  function transmit(alert: AlertRow, { channel, address }: LeasedDelivery, delayS: number): Promise<string> {
-    const sender = { name: alert.senderName, phone: alert.senderPhone };
-    const content = {
-      ...alert,
-      waitedS: (alert.waitedS ?? 0) + delayS,
-      fixAgeS: (alert.fixAgeS ?? 0) + delayS,
-    };
-    return channel === "sms"
-      ? texter.sendAlert(address, alertText(sender, content))
-      : mailer.sendAlert(address, alertEmail(sender, content));
-  }
-
   async function attempt(alert: AlertRow, delivery: LeasedDelivery): Promise<Outcome> {
     const delayMs = Math.max(0, clock.now() - Date.parse(alert.createdAt));
     if (delayMs >= ALERT_RETRY_PERIOD_MS)
@@ -75,7 +62,8 @@ export function startOutbox({ config, pool, clock, log, mailer, texter }: Basics
       if (alert.kind === "safe" && (await hasNewerHelpAlert(pool, alert))) {
         return { status: "failed", error: "You asked for help again before this could be sent" };
       }
-      return { status: "delivered", providerId: await transmit(alert, delivery, delayMs / SECOND_MS) };
+      const providerId = await sendDelivery(alert, delivery, Math.floor(delayMs / SECOND_MS));
+      return { status: "delivered", providerId };
     } catch (err) {
       log.warn({ err, channel: delivery.channel }, "a delivery failed");
       const { message: error, permanent } = toSendFailure(err);

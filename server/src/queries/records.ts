@@ -1,4 +1,4 @@
-import { FAMILY_KINDS, type FamilyKind, MEMBER_PARTS } from "@domain/family";
+import { MEMBER_PARTS } from "@domain/family";
 import type { Contact, HealthItem, LockerDocument, Member, RecordKind } from "@domain/records";
 import { type Db, query, queryFirst, queryOne } from "../db";
 
@@ -15,7 +15,15 @@ interface Rows {
 }
 
 export type RowOf<Kind extends RecordKind> = Rows[Kind];
-export type FamilyRows = { [Kind in FamilyKind]: Rows[Kind][] } & { passwordCount: number };
+
+/** Tables without encrypted columns stay JSON text, which a response can include without parsing. */
+interface FamilyRow {
+  membersJson: string;
+  healthItemsJson: string;
+  contactsJson: string;
+  documents: RowOf<"documents">[];
+  passwordCount: number;
+}
 
 export interface RecordAddress<Kind extends RecordKind = RecordKind> {
   accountId: string;
@@ -76,11 +84,15 @@ export async function listRows<Kind extends RecordKind>(
     .rows;
 }
 
-const SELECT_FAMILY = `SELECT ${FAMILY_KINDS.map((kind) => `${TABLES[kind].all} AS "${kind}"`)},
+const SELECT_FAMILY = `SELECT
+  ${TABLES.members.all}::text AS members_json,
+  ${TABLES.healthItems.all}::text AS health_items_json,
+  ${TABLES.contacts.all}::text AS contacts_json,
+  ${TABLES.documents.all} AS documents,
   (SELECT count(*) FROM passwords WHERE account_id = $1) AS password_count`;
 
-/** One statement, so it is one moment's family. */
-export function selectFamily(db: Db, accountId: string): Promise<FamilyRows> {
+/** A single statement, so all tables are read from one snapshot. */
+export function selectFamily(db: Db, accountId: string): Promise<FamilyRow> {
   return queryOne(db, SELECT_FAMILY, [accountId]);
 }
 

@@ -1,7 +1,7 @@
 import { toInstant } from "@domain/clock";
 import type { Context } from "../context";
 import { buildExport } from "../services/export";
-import { familyTag, readFamily } from "../services/family";
+import { familyTag, readFamilyJson } from "../services/family";
 import { openVault } from "../services/recordKinds";
 import { type Handlers, UNCHANGED } from "./handler";
 
@@ -12,7 +12,8 @@ export function familyHandlers(context: Context): Handlers<"family." | "export."
       reply.header("etag", tag);
       // Not equality: a proxy that compresses the answer marks its tag as weak.
       if (request.headers["if-none-match"]?.includes(tag)) return UNCHANGED;
-      return readFamily(context.pool, openVault(context, account));
+      reply.type("application/json");
+      return readFamilyJson(context.pool, openVault(context, account));
     },
 
     async "export.get"({ caller, query }) {

@@ -18,12 +18,21 @@ export function familyTag(account: AccountRow, now: number): string {
   return `"${hash("sha256", JSON.stringify(facts), "base64url")}"`;
 }
 
+/** Returns a `Family` as JSON text. */
+export async function readFamilyJson(db: Db, vault: Vault): Promise<string> {
+  const row = await selectFamily(db, vault.account.id);
+  const properties = [
+    `"account":${JSON.stringify(showAccount(vault.account))}`,
+    `"membership":${JSON.stringify(showMembership(vault.account, vault.now))}`,
+    `"members":${row.membersJson}`,
+    `"healthItems":${row.healthItemsJson}`,
+    `"contacts":${row.contactsJson}`,
+    `"documents":${JSON.stringify(summariseRows(vault, "documents", row.documents))}`,
+    `"passwordCount":${row.passwordCount}`,
+  ];
+  return `{${properties.join(",")}}`;
+}
+
 export async function readFamily(db: Db, vault: Vault): Promise<Family> {
-  const rows = await selectFamily(db, vault.account.id);
-  return {
-    account: showAccount(vault.account),
-    membership: showMembership(vault.account, vault.now),
-    ...rows,
-    documents: summariseRows(vault, "documents", rows.documents),
-  };
+  return JSON.parse(await readFamilyJson(db, vault));
 }

@@ -17,7 +17,7 @@ import {
   insertStray,
   sumFileBytes,
 } from "../queries/files";
-import { selectFamily } from "../queries/records";
+import { listRows } from "../queries/records";
 import type { Vault } from "./recordKinds";
 import { readRecord } from "./records";
 import { removeStrayFiles, writeSealed } from "./sealedFiles";
@@ -97,6 +97,9 @@ export async function openFile(db: Db, vault: Vault, key: string): Promise<OpenF
 
 export async function nameFile(db: Db, vault: Vault, { key, mime, document }: OpenFile): Promise<string> {
   if (!document) return unfiledName(mime);
-  const names = nameFiles(await selectFamily(db, vault.account.id));
+  const names = nameFiles({
+    members: await listRows(db, vault.account.id, "members"),
+    documents: await listRows(db, vault.account.id, "documents"),
+  });
   return names.fileName(document, document.fileKeys.indexOf(key), mime);
 }

@@ -21,7 +21,7 @@ export function createDevBilling(http: AxiosInstance, sessionToken: () => string
     }
   }
 
-  const read = () => call<Membership>({ url: "/v1/membership" });
+  const read = () => call<Membership>({ url: "/dev/membership" });
 
   async function setStatus(status: MembershipStatus, plan?: Plan): Promise<void> {
     await call({ method: "PUT", url: "/dev/membership", data: { status, plan } });

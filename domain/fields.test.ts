@@ -73,6 +73,8 @@ test.each([
   ["wifi", "Home Wi-Fi", true],
   [" PASS zoe ", "Zoë’s passport", true],
   ["zoe's", "Zoë’s passport", true],
+  ["Mia’s passport", "Passport Mia Okafor", true],
+  ["license", "Driving licence", true],
   [".*", "Passport", false],
 ])("a search for %j finds %j: %s", (query, text, found) => {
   expect(searchMatcher(query)(text, null)).toBe(found);

@@ -35,3 +35,7 @@ test("a status set without a date is true at once, whatever came before", () => 
     }),
   );
 });
+
+test("a new trial has 30 days left on a client whose clock lags by 200 ms", () => {
+  expect(daysOfAccessLeft(startTrial(0), -200)).toBe(30);
+});

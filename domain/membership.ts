@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { DAY_MS, toInstant } from "./clock";
+import { DAY_MS, MINUTE_MS, toInstant } from "./clock";
 import { instant } from "./fields";
 
 export const MEMBERSHIP_STATUSES = ["trial", "active", "past_due", "expired", "canceled"] as const;
@@ -41,7 +41,10 @@ export function isReadOnly(membership: Membership, now: number): boolean {
 }
 
 export function daysOfAccessLeft(membership: Membership, now: number): number {
-  return Math.max(0, Math.ceil((accessEnd(membership) - now) / DAY_MS));
+  const remainingMs = accessEnd(membership) - now;
+  if (remainingMs <= 0) return 0;
+  // A client's `now` lags the server's by the network latency, which would round a new period up by a day.
+  return Math.max(1, Math.ceil((remainingMs - MINUTE_MS) / DAY_MS));
 }
 
 const PLAN_MS: Record<Plan, number> = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS };

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { countDefaultRecipients, groupPeople, planDeliveries } from "./recipients";
+import { countDefaultRecipients, groupPeople, planDeliveries, planRepeatDeliveries } from "./recipients";
 
 const channels = ["sms", "email"];
 const listed = (...entries) =>
@@ -43,4 +43,12 @@ test("however chosen contacts overlap, each of their addresses gets exactly one 
       expect(addresses(plan()).sort()).toEqual([...wanted].sort());
     }),
   );
+});
+
+test("repeats add at most 40 addresses to an alert, however often a number changes", () => {
+  const deliveries = planDeliveries(listed({ phone: "+0" }), { channels });
+  for (let index = 1; index < 100; index++) {
+    deliveries.push(...planRepeatDeliveries(listed({ phone: `+${index}` }), channels, deliveries));
+  }
+  expect(deliveries).toHaveLength(40);
 });

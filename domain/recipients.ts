@@ -2,6 +2,9 @@ import { type Channel, CHANNELS, MAX_RECIPIENTS } from "./alert";
 import { ApiError, invalidField } from "./errors";
 import type { Contact } from "./records";
 
+/** Allows each address to be corrected once. Repeats are not rate limited, so they need this bound. */
+const MAX_ADDRESSES_PER_ALERT = 2 * MAX_RECIPIENTS * CHANNELS.length;
+
 type Reachable = Pick<Contact, "id" | "phone" | "email" | "alertDefault">;
 
 /** One person, with every contact entry that lists them. */
@@ -65,32 +68,51 @@ export function countDefaultRecipients(contacts: Reachable[]): number {
   return Math.min(MAX_RECIPIENTS, flaggedPeople(contacts).length);
 }
 
-/** One message for each number and address of the chosen contacts, or else of the flagged ones. */
-export function planDeliveries(
-  contacts: Reachable[],
-  { channels, contactIds }: { channels: Channel[]; contactIds?: string[] | null },
-): PlannedDelivery[] {
-  const wanted = CHANNELS.filter((channel) => channels.includes(channel));
-  const unknownIds = [...new Set(contactIds)].filter((id) => !contacts.some((contact) => contact.id === id));
-  const people = contactIds
-    ? groupPeople(contacts.filter(({ id }) => contactIds.includes(id)))
-    : flaggedPeople(contacts, wanted).slice(0, MAX_RECIPIENTS);
-  if (people.length > MAX_RECIPIENTS) {
-    throw invalidField("contactIds", `An alert goes to at most ${MAX_RECIPIENTS} people.`);
-  }
-
+/** One delivery for each distinct address that `contacts` have on `channels`. */
+function planAddressDeliveries(contacts: Reachable[], channels: Channel[]): PlannedDelivery[] {
   const byAddress = new Map<string, PlannedDelivery>();
-  for (const contact of people.flat()) {
-    for (const channel of wanted) {
-      const address = addressOn(channel, contact);
+  for (const contact of contacts) {
+    for (const channel of CHANNELS) {
+      const address = channels.includes(channel) ? addressOn(channel, contact) : null;
       if (address && !byAddress.has(address))
         byAddress.set(address, { contactId: contact.id, channel, address });
     }
   }
+  return [...byAddress.values()];
+}
+
+/** The deliveries of a new alert: to `contactIds`, or without them to the flagged contacts. */
+export function planDeliveries(
+  contacts: Reachable[],
+  { channels, contactIds }: { channels: Channel[]; contactIds?: string[] | null },
+): PlannedDelivery[] {
+  const selectedChannels = CHANNELS.filter((channel) => channels.includes(channel));
+  const unknownIds = [...new Set(contactIds)].filter((id) => !contacts.some((contact) => contact.id === id));
+  const people = contactIds
+    ? groupPeople(contacts.filter(({ id }) => contactIds.includes(id)))
+    : flaggedPeople(contacts, selectedChannels).slice(0, MAX_RECIPIENTS);
+  if (people.length > MAX_RECIPIENTS) {
+    throw invalidField("contactIds", `An alert goes to at most ${MAX_RECIPIENTS} people.`);
+  }
+
   const unknown = unknownIds.flatMap((contactId) =>
-    wanted.map((channel) => ({ contactId, channel, address: null })),
+    selectedChannels.map((channel) => ({ contactId, channel, address: null })),
   );
-  const planned = [...byAddress.values(), ...unknown];
+  const planned = [...planAddressDeliveries(people.flat(), selectedChannels), ...unknown];
   if (planned.length === 0) throw new ApiError("NO_RECIPIENTS");
   return planned;
+}
+
+/** The deliveries that a repeated alert adds: addresses that its contacts have gained since `existing`. */
+export function planRepeatDeliveries(
+  contacts: Reachable[],
+  channels: Channel[],
+  existing: PlannedDelivery[],
+): PlannedDelivery[] {
+  const contactIds = new Set(existing.map(({ contactId }) => contactId));
+  const usedAddresses = new Set(existing.map(({ address }) => address).filter(Boolean));
+  const people = groupPeople(contacts.filter(({ id }) => contactIds.has(id))).slice(0, MAX_RECIPIENTS);
+  return planAddressDeliveries(people.flat(), channels)
+    .filter(({ address }) => !usedAddresses.has(address))
+    .slice(0, MAX_ADDRESSES_PER_ALERT - usedAddresses.size);
 }

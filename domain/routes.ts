@@ -218,7 +218,7 @@ export const ROUTES = {
     needsMembership: true,
   }),
   "assistant.actions": route("GET /assistant/actions", "unlocked", "List what assistants did, newest first", {
-    answer: listOf(assistantActionSchema),
+    answer: listOf(assistantActionSchema).extend({ hasUsableCode: z.boolean() }),
   }),
 
   "console.session": route("GET /console/session", "staff", "Read who is signed in, and their open call", {

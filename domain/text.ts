@@ -22,18 +22,20 @@ export function singleLine(text: string): string {
   return text.replace(INVISIBLE, "").replace(/\s+/g, " ").trim().normalize("NFC");
 }
 
-function searchForm(text: string): string {
+/** Removes differences in case, accents, hyphens, apostrophes and the spelling of "licence". */
+function normaliseForSearch(text: string): string {
   return text
     .normalize("NFKD")
     .replace(/[\u0300-\u036f'’‘-]/g, "")
-    .toLowerCase();
+    .toLowerCase()
+    .replaceAll("licens", "licenc");
 }
 
-/** Matches texts that hold every word of the query, whatever the case, accents, hyphens or apostrophes. */
+/** Matches texts that contain every word of `query`. A possessive suffix in `query` is ignored. */
 export function searchMatcher(query: string): (...texts: (string | null | undefined)[]) => boolean {
-  const words = searchForm(singleLine(query)).split(" ");
+  const words = normaliseForSearch(singleLine(query).replace(/['’]s\b/gi, "")).split(" ");
   return (...texts) => {
-    const haystack = searchForm(texts.join(" "));
+    const haystack = normaliseForSearch(texts.join(" "));
     return words.every((word) => haystack.includes(word));
   };
 }

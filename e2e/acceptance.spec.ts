@@ -201,27 +201,28 @@ test("8. Password masking", async ({ phone, account }) => {
 });
 
 test("9. Assistant code", async ({ phone, web, family: _, stack }) => {
-  async function readOutCode() {
+  async function copyCodeToConsole() {
     const assistantId = await phone.text(/^\w{4} \w{4}$/).innerText();
     await web.fill({
       "Assistant ID": assistantId,
       "One-time code": await phone.text(/^\d{3} \d{3}$/).innerText(),
     });
-    await web.press("Open locker");
   }
   await web.signInAsStaff();
   await phone.signIn();
   await phone.press("Call Assistant");
   await phone.sees(" left");
+  await copyCodeToConsole();
   stack.skip(10 * MINUTE_MS);
-  await readOutCode();
+  await web.press("Open locker");
   await expect(web.page.getByRole("alert")).toContainText("code");
   await web.isAt("Confirm the caller");
 
   await phone.comeBackAfter(0);
   await phone.sees("This code has expired");
   await phone.press("Get a new code");
-  await readOutCode();
+  await copyCodeToConsole();
+  await web.press("Open locker");
   await web.tick("Driving licence");
   await web.choose("Fax");
   await web.fill({ "Fax number the caller states": "(202) 555-0147" });
@@ -241,6 +242,7 @@ test("9. Assistant code", async ({ phone, web, family: _, stack }) => {
   await phone.sees("Driving licence faxed");
   await phone.sees("+1 202 555 0147");
   await phone.sees("code was refused");
+  await phone.sees("This code is used up");
 });
 
 test("10. Expired membership", async ({ phone, family: _, stack }) => {

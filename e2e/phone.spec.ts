@@ -57,6 +57,7 @@ test("from no account to a delivered alert, typed as people type", async ({ phon
   await phone.press("Send my location again");
   await stack.inbox.waitFor({ kind: "sms", text: "google.com/maps" }, 2);
   await phone.press("Tell them I’m safe");
+  await phone.press("Yes, tell them");
   await stack.inbox.waitFor({ kind: "sms", text: "I am safe now" });
   await phone.press("Call Aunt Rosa");
   await expect(phone.control("dialog", "Dialler")).toContainText("+12025550143");
@@ -221,4 +222,27 @@ test("deleting a document, a contact and a member, then signing out", async ({ p
   await phone.press("Sign out");
   await phone.sees("Ready before");
   await expect.poll(() => phoneStorage(phone.page)).toEqual([]);
+});
+
+test("repeated taps at the Send button's position never send the all-clear", async ({
+  phone,
+  family,
+  stack,
+}) => {
+  await phone.signIn();
+  await phone.press("Send Alert");
+  const sendButton = phone.button(/^Send to/);
+  await sendButton.click({ trial: true });
+  const { x, y, width, height } = await sendButton.boundingBox();
+  const tapLowerEdge = () => phone.page.mouse.click(x + width / 2, y + height - 8);
+
+  await tapLowerEdge();
+  await stack.inbox.waitFor({ kind: "sms", text: "I need help" });
+  await phone.button("Tell them I’m safe").click({ trial: true });
+  await tapLowerEdge();
+  await phone.sees("Are you safe?");
+  await tapLowerEdge();
+
+  await expect(phone.page.getByRole("dialog")).toBeHidden();
+  expect((await family.call("alerts.list")).items).toMatchObject([{ kind: "help" }]);
 });

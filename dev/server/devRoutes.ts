@@ -5,6 +5,7 @@ import { MEMBERSHIP_STATUSES, membershipAt, PLANS, withStatus } from "@domain/me
 import { saveMembership } from "../../server/src/queries/accounts";
 import { admit } from "../../server/src/routes/guard";
 import type { Server } from "../../server/src/server";
+import { showMembership } from "../../server/src/services/accountState";
 
 const LOCAL_ORIGIN = /^http:\/\/(([\w-]+\.)*localhost|127(\.\d+){3}|\[::1\])(:\d+)?$/;
 const membershipChange = z.object({ status: z.enum(MEMBERSHIP_STATUSES), plan: z.enum(PLANS).nullish() });
@@ -16,6 +17,11 @@ export async function registerDevRoutes({ app, context }: Server): Promise<void>
     methods: ["GET", "POST", "PUT", "DELETE"],
     exposedHeaders: ["ETag", "Retry-After", "Content-Disposition", "Date"],
     maxAge: 7200,
+  });
+
+  app.get("/dev/membership", async (request) => {
+    const { account } = await admit(context, request, { access: "holder" });
+    return showMembership(account, context.clock.now());
   });
 
   app.put("/dev/membership", async (request) => {

@@ -32,6 +32,14 @@ test("sending an alert", async ({ phone, family: _, stack, stop }) => {
   await stop(phone, "alert-text-failed");
 });
 
+test("the all-clear confirmation", async ({ phone, family: _, stop }) => {
+  await phone.signIn();
+  await phone.press("Send Alert");
+  await phone.press(/^Send to/);
+  await phone.press("Tell them I’m safe");
+  await stop(phone, "alert-safe-dialog");
+});
+
 test("an alert from the lock, and one with no signal", async ({ phone, family: _, stop }) => {
   await phone.signIn();
   await phone.press("Lock");

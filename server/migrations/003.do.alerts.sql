@@ -37,7 +37,6 @@ CREATE TABLE deliveries (
   sent_at timestamptz(3),
   confirmed_at timestamptz(3),
   error text,
-  UNIQUE (alert_id, contact_id, channel),
   UNIQUE (alert_id, address),
   CHECK (address IS NOT NULL OR status = 'failed')
 );

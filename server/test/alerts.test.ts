@@ -166,6 +166,20 @@ describe("a repeat", () => {
     expect([emails().length, inbox.find({ to: lateEmail }).length]).toEqual([1, 1]);
   });
 
+  test("sends once to a contact's changed number", async () => {
+    const { send, addContact, contacts, texts } = await newFamily();
+    const { id } = await send();
+    const correctedPhone = newPhone();
+    clock.jump(SECOND_MS);
+    await addContact({ id: contacts[0].id, phone: correctedPhone });
+
+    await send({ id });
+    await send({ id });
+
+    expect(inbox.find({ to: correctedPhone })).toHaveLength(1);
+    expect(texts()).toHaveLength(1);
+  });
+
   test("is no way to read an alert from another account or a locked device, but works after a new sign-in", async () => {
     const [family, strangers] = [await newFamily(), await newFamily()];
     const { id } = await family.send();

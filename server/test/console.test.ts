@@ -44,6 +44,16 @@ async function startCall() {
 }
 
 describe("a verbal code", () => {
+  test("is reported as usable until a call is opened with it", async () => {
+    const holder = await server.newHolder();
+    const code = await holder.call("assistant.code");
+    expect(await holder.call("assistant.actions")).toMatchObject({ hasUsableCode: true });
+
+    await open(await server.newStaff(), code);
+
+    expect(await holder.call("assistant.actions")).toMatchObject({ hasUsableCode: false });
+  });
+
   test("acceptance check 9: is refused when expired, replaced or used, and each try is shown to the holder", async () => {
     const [holder, staff] = [await server.newHolder(), await server.newStaff()];
     const expired = await holder.call("assistant.code");

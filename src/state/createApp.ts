@@ -10,6 +10,7 @@ import type { Watchable } from "@/services/store";
 import { showConflicts } from "./conflictToasts";
 import { createDialogs, type Dialogs } from "./dialogs";
 import { type Drafts, openDrafts } from "./drafts";
+import { showRejectedEdits } from "./rejectionToasts";
 import { createToasts, type Toasts } from "./toasts";
 
 export interface Holder extends HolderServices {
@@ -49,12 +50,14 @@ export function createApp(adapters: Adapters): App {
       toasts.problem("That alert had already gone out. Tell your contacts if you are safe."),
     );
     services.lock.store.subscribe(({ locked }, before) => locked && !before.locked && clearOverlays());
-    const stopShowing = showConflicts(services, { clock, toasts, presence });
+    const stopConflictToasts = showConflicts(services, { clock, toasts, presence });
+    const stopRejectionToasts = showRejectedEdits(services, toasts);
     return {
       ...services,
       drafts: await openDrafts(device, services.vault),
       close(options) {
-        stopShowing();
+        stopConflictToasts();
+        stopRejectionToasts();
         return services.close(options);
       },
     };

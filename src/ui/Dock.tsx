@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, shadows, space } from "@/theme/tokens";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { Icon, type IconName } from "./Icon";
 import { useTight } from "./layout";
 import { Text } from "./Text";
@@ -26,11 +27,11 @@ export function Dock({ left, centre, right }: Record<"left" | "centre" | "right"
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.anchor, { bottom: Math.max(bottom, space.lg) }]}>
-      <View role="navigation" aria-label="Main" style={styles.dock}>
+      <DoubleTapGuard role="navigation" aria-label="Main" style={styles.dock}>
         <View style={styles.side}>{left}</View>
         {centre}
         <View style={styles.side}>{right}</View>
-      </View>
+      </DoubleTapGuard>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, sizes, space } from "@/theme/tokens";
 import { usePageTitle } from "./browserHooks";
 import { DOCK_CLEARANCE } from "./Dock";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { Header, type HeaderProps } from "./Header";
 import { useWide } from "./layout";
 import { Wash } from "./Wash";
@@ -49,6 +50,8 @@ export function Page({
     { paddingTop: wide ? space.xxl : space.xl, paddingBottom: footer ? space.lg : bottom },
   ];
   const centered = layout === "centered";
+  // A centered page's footer holds "Hold to send alert", which must accept a touch immediately.
+  const FooterContainer = centered ? View : DoubleTapGuard;
 
   function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     if (contentOffset.y + 2 * layoutMeasurement.height > contentSize.height) onNearEnd?.();
@@ -73,7 +76,11 @@ export function Page({
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={[column, styles.footer, { paddingBottom: bottom }]}>{footer}</View> : null}
+        {footer ? (
+          <FooterContainer style={[column, styles.footer, { paddingBottom: bottom }]}>
+            {footer}
+          </FooterContainer>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

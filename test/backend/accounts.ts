@@ -47,6 +47,7 @@ const newHolder = ({ email, signUp }: Challenge, now: number): Holder => ({
   files: new Map(),
   alerts: new Map(),
   assistantActions: [],
+  assistantCodeExpiresAt: 0,
 });
 
 function requireNoHold({ holder, now }: Call) {
@@ -112,11 +113,17 @@ export const accountHandlers: Handlers = {
   },
   "deletion.cancel": ({ holder }) => Object.assign(holder.account, { deleteRequestedAt: null }),
 
-  "assistant.code": ({ holder, now }) => ({
-    assistantId: holder.account.assistantId,
-    code: randomCode(ASSISTANT_CODE_DIGITS),
-    expiresAt: toInstant(now + CODE_LIFE_MS),
-    phone: "+12025550100",
+  "assistant.code"({ holder, now }) {
+    holder.assistantCodeExpiresAt = now + CODE_LIFE_MS;
+    return {
+      assistantId: holder.account.assistantId,
+      code: randomCode(ASSISTANT_CODE_DIGITS),
+      expiresAt: toInstant(holder.assistantCodeExpiresAt),
+      phone: "+12025550100",
+    };
+  },
+  "assistant.actions": ({ holder, now }) => ({
+    items: holder.assistantActions,
+    hasUsableCode: now < holder.assistantCodeExpiresAt,
   }),
-  "assistant.actions": ({ holder }) => ({ items: holder.assistantActions }),
 };

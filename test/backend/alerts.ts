@@ -2,7 +2,7 @@ import { type AlertRequest, alertStatus, UNKNOWN_CONTACT_ERROR } from "@domain/a
 import { alertText, isApproximate, mapUrl, PRESET_MESSAGES } from "@domain/alertText";
 import { toInstant } from "@domain/clock";
 import { ApiError } from "@domain/errors";
-import { planDeliveries } from "@domain/recipients";
+import { planDeliveries, planRepeatDeliveries } from "@domain/recipients";
 import { listRecords } from "./records";
 import { type Call, type Handlers, isUnlocked } from "./state";
 
@@ -28,21 +28,26 @@ export const alertHandlers: Handlers = {
     if ((body.kind ?? "help") !== "help" && !isUnlocked(call)) throw new ApiError("LOCKED");
     const earlier = holder.alerts.get(body.id);
     const alert = earlier ?? newAlert(call, body);
-    const contactIds = earlier?.deliveries.map(({ contactId }) => contactId) ?? body.contactIds;
-    const planned = planDeliveries(listRecords(call, "contacts"), { channels: alert.channels, contactIds });
+    const contacts = listRecords(call, "contacts");
+    const planned = earlier
+      ? planRepeatDeliveries(contacts, alert.channels, alert.deliveries)
+      : planDeliveries(contacts, body);
 
-    for (const { address } of planned) {
-      const isSent = state.messages.some(({ alertId, to }) => alertId === alert.id && to === address);
-      if (address && !isSent)
-        state.messages.push({ alertId: alert.id, to: address, text: alert.text, at: now });
+    const isKnownContact = (contactId) => contacts.some(({ id }) => id === contactId);
+    alert.deliveries = alert.deliveries.filter(
+      ({ address, contactId }) => address || !isKnownContact(contactId),
+    );
+    for (const delivery of planned) {
+      const { address } = delivery;
+      if (address) state.messages.push({ alertId: alert.id, to: address, text: alert.text, at: now });
+      alert.deliveries.push({
+        ...delivery,
+        status: address ? "delivered" : "failed",
+        sentAt: address && toInstant(now),
+        confirmedAt: null,
+        error: address ? null : UNKNOWN_CONTACT_ERROR,
+      });
     }
-    alert.deliveries = planned.map(({ address, ...delivery }) => ({
-      ...delivery,
-      status: address ? "delivered" : "failed",
-      sentAt: address && toInstant(now),
-      confirmedAt: null,
-      error: address ? null : UNKNOWN_CONTACT_ERROR,
-    }));
     holder.alerts.set(alert.id, alert);
     return show(alert);
   },

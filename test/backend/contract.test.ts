@@ -259,6 +259,6 @@ describe.each(Object.keys(SERVERS))("the app's client against %s", (serverName) 
     expect((await api.call("membership.get")).status).toBe("expired");
     expect(await outcome(api.put("members", member))).toBe("MEMBERSHIP_EXPIRED");
     expect(await outcome(api.call("assistant.code"))).toBe("MEMBERSHIP_EXPIRED");
-    expect(await api.call("assistant.actions")).toEqual({ items: [] });
+    expect(await api.call("assistant.actions")).toEqual({ items: [], hasUsableCode: false });
   });
 });

@@ -23,6 +23,7 @@ export interface Holder {
   files: Map<string, FileData & { ownerId?: string }>;
   alerts: Map<string, Omit<Alert, "status"> & { sessionId: string; text: string }>;
   assistantActions: AssistantAction[];
+  assistantCodeExpiresAt: number;
 }
 
 export interface Session extends Omit<SignedInDevice, "current"> {

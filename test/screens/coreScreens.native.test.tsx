@@ -81,6 +81,7 @@ test("Send Alert shows the map and the contacts, and then each one's status", as
   await press("Send to 1 contact");
   ["1 of 1 message went out", "Sam Okafor", "Sent"].forEach(expectText);
   await press("Tell them I’m safe");
+  await press("Yes, tell them");
   expect(messages.map(({ text }) => text)).toEqual([
     expect.stringMatching(/Car broke down https:/),
     expect.stringContaining("I am safe"),

@@ -90,6 +90,19 @@ test.each(["", "/responder"])("/members/:id%s renders all 30 allergies without i
   expect(screen.getAllByText(/^Allergen \d+$/)).toHaveLength(30);
 });
 
+test("Responder view shows an allergy that another device added", async () => {
+  const { join, memberId, perform, press } = await renderUnlockedApp();
+  await press(/^Maya/);
+  await perform(async () => {
+    const browser = await join("browser");
+    await browser.save(healthForm({ memberId, text: "Sesame" }));
+  });
+
+  await press("Responder view");
+
+  expect(screen.getByText("Sesame")).toBeOnTheScreen();
+});
+
 describe("the hardware Back button", () => {
   let handlers = [];
   let addListenerSpy;

@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { View } from "react-native";
 import { AppProviders } from "@/components/shell/AppProviders";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/ui/DoubleTapGuard";
 import type { NativeViews } from "@/ui/nativeViews";
 import type { ManualClock } from "../manualClock";
 import { PIN, startFamily, type User } from "../world";
@@ -51,7 +52,11 @@ export async function showApp({ phone, clock }: { phone: User; clock: ManualCloc
     await act(() => clock.advance(0));
     expect(strayTexts()).toEqual([]);
   }
-  const press = (label: string | RegExp) => perform(() => fireEvent.press(screen.getByLabelText(label)));
+  async function press(label: string | RegExp) {
+    act(() => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
+    // Not awaited: the promise of a handler that opens a dialog stays pending until the next press.
+    await perform(() => void fireEvent.press(screen.getByLabelText(label)));
+  }
 
   async function enterPin(pin = PIN, submitLabel = "Unlock") {
     for (const digit of pin) fireEvent.press(screen.getByLabelText(digit));

@@ -120,6 +120,13 @@ describe("an edit that is refused", () => {
     expect([phone.family, texts(phone.family)]).toEqual([serverFamily(), ["Peanuts", "Latex"]]);
   });
 
+  test("is reported in a toast", async () => {
+    const { phone, memberId, setMembership } = await startFamily();
+    setMembership("expired");
+    await phone.save(healthForm({ memberId, text: "Latex" }));
+    expect(phone.toasts).toEqual(["Latex could not be saved. Home shows why."]);
+  });
+
   test("can be retried, with its files and its number, even after the server has dropped the files", async () => {
     const { phone, browser, account, serverFamily } = await withFifthPerson();
     await browser.save(deletion("members", browser.family.members[1]));

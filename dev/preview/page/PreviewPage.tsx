@@ -17,6 +17,11 @@ export function PreviewPage(): ReactNode {
   const [switches, showSwitches] = useState(readSwitches);
   useEffect(() => onSwitches((now) => showSwitches(now)), []);
 
+  // An inert iframe loses keyboard focus, and does not regain it.
+  useEffect(() => {
+    if (!switches.background) phone.current?.focus();
+  }, [switches.background, launches]);
+
   const comeBack = (minutes: number) =>
     setSwitches({ background: false, minutesAhead: switches.minutesAhead + minutes });
 

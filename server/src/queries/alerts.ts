@@ -1,5 +1,6 @@
 import type { Alert, AlertKind, Delivery } from "@domain/alert";
 import { toInstant } from "@domain/clock";
+import type { PlannedDelivery } from "@domain/recipients";
 import { type Db, query, queryFirst } from "../db";
 
 export interface AlertRow extends Omit<Alert, "mapUrl" | "status" | "deliveries"> {
@@ -83,12 +84,14 @@ export function listDeliveries(db: Db, alertIds: string[]): Promise<(Delivery & 
   );
 }
 
-/** Removes what stood in for these contacts while they were unknown, and says whose it removed. */
-export async function deletePlaceholders(db: Db, alertId: string, contactIds: string[]): Promise<string[]> {
-  const rows = await query<{ contactId: string }>(
-    db,
-    "DELETE FROM deliveries WHERE alert_id = $1 AND address IS NULL AND contact_id = ANY($2) RETURNING contact_id",
-    [alertId, contactIds],
-  );
-  return rows.map(({ contactId }) => contactId);
+export function listDeliveryAddresses(db: Db, alertId: string): Promise<PlannedDelivery[]> {
+  return query(db, "SELECT contact_id, channel, address FROM deliveries WHERE alert_id = $1", [alertId]);
+}
+
+/** Deletes the address-less rows that were inserted for `contactIds` while those contacts were unknown. */
+export async function deletePlaceholders(db: Db, alertId: string, contactIds: string[]): Promise<void> {
+  await query(db, "DELETE FROM deliveries WHERE alert_id = $1 AND address IS NULL AND contact_id = ANY($2)", [
+    alertId,
+    contactIds,
+  ]);
 }

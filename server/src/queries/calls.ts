@@ -37,6 +37,15 @@ export async function tryAssistantCode(
   return row?.used ?? false;
 }
 
+export async function hasUsableCode(db: Db, accountId: string, now: number): Promise<boolean> {
+  const row = await queryFirst(
+    db,
+    "SELECT 1 FROM assistant_codes WHERE account_id = $1 AND NOT used AND tries < $2 AND expires_at > $3",
+    [accountId, MAX_CODE_TRIES, toInstant(now)],
+  );
+  return row !== null;
+}
+
 export async function insertCall(db: Db, staffId: string, call: CallRow): Promise<void> {
   await query(db, "INSERT INTO calls (id, account_id, staff_id, expires_at) VALUES ($1, $2, $3, $4)", [
     call.id,

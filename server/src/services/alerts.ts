@@ -9,7 +9,7 @@ import { isApproximate, mapUrl, PRESET_MESSAGES } from "@domain/alertText";
 import { DAY_MS, HOUR_MS, SECOND_MS, toInstant } from "@domain/clock";
 import { ApiError } from "@domain/errors";
 import { requireWithinRate } from "@domain/rateLimit";
-import { planDeliveries } from "@domain/recipients";
+import { planDeliveries, planRepeatDeliveries } from "@domain/recipients";
 import type { Contact } from "@domain/records";
 import type { Context } from "../context";
 import { type Db, takeTurn, transaction } from "../db";
@@ -21,6 +21,7 @@ import {
   findAlerts,
   insertAlert,
   listDeliveries,
+  listDeliveryAddresses,
   listEarlierAlerts,
 } from "../queries/alerts";
 import { insertDeliveries } from "../queries/outbox";
@@ -103,18 +104,12 @@ async function requireAlertRate(db: Db, alert: AlertRow, now: number) {
   requireWithinRate(earlier, rate, now);
 }
 
-/** Deliveries for those of an alert's contacts who were unknown then and are known now. */
-async function planMissing(db: Db, { id, channels }: AlertRow, contacts: Contact[]) {
-  const contactIds = (await listDeliveries(db, [id])).map(({ contactId }) => contactId);
-  const synced = await deletePlaceholders(
-    db,
-    id,
-    contacts.map((contact) => contact.id),
-  );
-  if (synced.length === 0) return [];
-  return planDeliveries(contacts, { channels, contactIds }).filter(({ contactId }) =>
-    synced.includes(contactId),
-  );
+/** Deliveries for the alert's contacts that were created or changed after it was first posted. */
+async function planMissingDeliveries(db: Db, { id, channels }: AlertRow, contacts: Contact[]) {
+  const existing = await listDeliveryAddresses(db, id);
+  const knownContactIds = contacts.map((contact) => contact.id);
+  await deletePlaceholders(db, id, knownContactIds);
+  return planRepeatDeliveries(contacts, channels, existing);
 }
 
 export async function sendAlert(
@@ -136,7 +131,7 @@ export async function sendAlert(
     await adoptAlert(db, asked);
     const alert = await requireOwnAlert(db, holder, asked.id);
     if (!mayRead(holder, alert, now)) throw new ApiError("LOCKED");
-    return { alert, planned: await planMissing(db, alert, contacts) };
+    return { alert, planned: await planMissingDeliveries(db, alert, contacts) };
   }
 
   const { alert, deliveries } = await transaction(pool, async (db) => {

@@ -6,7 +6,7 @@ import type { Family } from "@domain/family";
 import { countOf, dotted } from "@domain/text";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { useHolder } from "@/state/contexts";
+import { useApp, useHolder } from "@/state/contexts";
 import { useNow } from "@/state/useNow";
 import { space } from "@/theme/tokens";
 import { Announced } from "@/ui/Announced";
@@ -42,6 +42,7 @@ function describeReach({ deliveries, status }: Alert): string {
 
 /** An alert that the server has accepted, with each message's fate. */
 export function SentAlert({ alert, family, onClose, onRaised }: Props): ReactNode {
+  const { dialogs } = useApp();
   const { alerts, location, session } = useHolder();
   const permission = useStore(location.store, (state) => state.permission);
   const now = useNow(SECOND_MS);
@@ -57,7 +58,7 @@ export function SentAlert({ alert, family, onClose, onRaised }: Props): ReactNod
   );
   const tally = `${deliveries.filter(({ status }) => status === "delivered").length} of ${countOf(deliveries.length, "message")} went out`;
 
-  function followUp(nextKind: AlertKind) {
+  function sendFollowUp(nextKind: AlertKind) {
     const contactIds = [...new Set(deliveries.map(({ contactId }) => contactId))];
     onRaised(
       alerts.raise(
@@ -67,6 +68,16 @@ export function SentAlert({ alert, family, onClose, onRaised }: Props): ReactNod
     );
   }
 
+  async function confirmSafe() {
+    const isConfirmed = await dialogs.confirm({
+      title: "Are you safe?",
+      text: "Your contacts will be told that there is no need to come.",
+      label: "Yes, tell them",
+      cancelLabel: "Not yet",
+    });
+    if (isConfirmed) sendFollowUp("safe");
+  }
+
   const footer =
     kind === "help" ? (
       <>
@@ -74,14 +85,10 @@ export function SentAlert({ alert, family, onClose, onRaised }: Props): ReactNod
           look="quiet"
           icon="navigate-outline"
           label="Send my location again"
-          onPress={() => followUp("help")}
+          onPress={() => sendFollowUp("help")}
         />
         {family ? (
-          <Button
-            icon="checkmark-circle-outline"
-            label="Tell them I’m safe"
-            onPress={() => followUp("safe")}
-          />
+          <Button icon="checkmark-circle-outline" label="Tell them I’m safe" onPress={confirmSafe} />
         ) : (
           <Button label="Done" onPress={onClose} />
         )}
@@ -128,12 +135,8 @@ export function SentAlert({ alert, family, onClose, onRaised }: Props): ReactNod
       {family && <SectionLabel>Delivery</SectionLabel>}
       {family && (
         <List>
-          {deliveries.map((delivery) => (
-            <DeliveryRow
-              key={delivery.contactId + delivery.channel}
-              delivery={delivery}
-              contact={contactOf(delivery.contactId)}
-            />
+          {deliveries.map((delivery, index) => (
+            <DeliveryRow key={index} delivery={delivery} contact={contactOf(delivery.contactId)} />
           ))}
         </List>
       )}

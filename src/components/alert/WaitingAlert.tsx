@@ -3,7 +3,7 @@ import { alertText, mapUrl } from "@domain/alertText";
 import { formatMoment } from "@domain/dates";
 import type { Family } from "@domain/family";
 import { flaggedPeople } from "@domain/recipients";
-import type { ComponentProps, ReactNode } from "react";
+import { type ComponentProps, type ReactNode, useEffect } from "react";
 import { ActivityIndicator } from "react-native";
 import { contentOf, type OutgoingAlert } from "@/services/alerts/alertQueue";
 import { useApp, useHolder } from "@/state/contexts";
@@ -71,6 +71,9 @@ export function WaitingAlert({ alert, family, onClose }: Props): ReactNode {
   const content = contentOf(alert, now);
   const text = alertText(family?.account ?? null, content);
 
+  // The alert is sent even while the cancel dialog is open, and can then no longer be cancelled.
+  useEffect(() => dialogs.cancel, [dialogs]);
+
   function remove() {
     onClose();
     alerts.remove(id);
@@ -79,8 +82,8 @@ export function WaitingAlert({ alert, family, onClose }: Props): ReactNode {
   async function confirmCancel() {
     const question = {
       title: "Cancel this alert?",
-      text: "It will not be sent when the connection returns.",
-      cancelLabel: "Keep trying",
+      text: "Nobody will get it.",
+      cancelLabel: "Keep sending",
     };
     if (await dialogs.confirm({ ...question, label: "Cancel the alert", look: "alert" })) remove();
   }
@@ -90,7 +93,7 @@ export function WaitingAlert({ alert, family, onClose }: Props): ReactNode {
       {phase === "locating" && (
         <Button look="alert" size="large" label="Send now" onPress={() => alerts.sendNow(id)} />
       )}
-      {phase === "locating" && <Button look="quiet" label="Cancel" onPress={remove} />}
+      {phase === "locating" && <Button look="quiet" label="Cancel" onPress={confirmCancel} />}
       {(phase === "queued" || phase === "failed") && (
         <ComposerButton numbers={numbersFor(alert, family)} text={text} />
       )}

@@ -1,27 +1,27 @@
 import { type AssistantCode, inTwoHalves } from "@domain/assistant";
 import { SECOND_MS } from "@domain/clock";
 import { formatPhone } from "@domain/phone";
-import { type ReactNode, useCallback, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useApp, useHolder } from "@/state/contexts";
 import { useAction } from "@/state/useAction";
 import { useNow } from "@/state/useNow";
-import { usePaged } from "@/state/usePaged";
 import { useRemote } from "@/state/useRemote";
 import { colors, space } from "@/theme/tokens";
 import { Button } from "@/ui/Button";
-import { Card, Divider, List } from "@/ui/Card";
+import { Card, Divider } from "@/ui/Card";
 import { Column, Inline } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
-import { SectionLabel } from "@/ui/SectionLabel";
 import { Notice } from "@/ui/status";
 import { Text } from "@/ui/Text";
 import { Loaded } from "../shell/Loaded";
 import { goBack } from "../shell/navigation";
-import { ShowMore } from "../shell/ShowMore";
-import { ActionRow } from "./ActionRow";
+import { RecentActions } from "./RecentActions";
 import { TimeLeft } from "./TimeLeft";
+import { useAssistantActions } from "./useAssistantActions";
 
-const ACTIONS_POLL_MS = 5 * SECOND_MS;
+interface CodeProps extends AssistantCode {
+  onRenewed(): Promise<void>;
+}
 
 function CodeCard({
   assistantId,
@@ -29,12 +29,14 @@ function CodeCard({
   expiresAt,
   phone,
   onRenewed,
-}: AssistantCode & { onRenewed(): Promise<void> }): ReactNode {
+  isUsable,
+}: CodeProps & { isUsable: boolean }): ReactNode {
   const { links } = useApp().device;
   const { assistantCode, session } = useHolder();
   const renew = useAction(() => assistantCode.renew().then(onRenewed));
   useNow(SECOND_MS);
   const leftMs = Date.parse(expiresAt) - session.serverNow();
+  const isValid = isUsable && leftMs > 0;
 
   return (
     <Card style={{ padding: space.xl, paddingBottom: space.sm }}>
@@ -47,7 +49,7 @@ function CodeCard({
       <Divider />
       <Column gap={space.xs}>
         <Text variant="kicker">One-time code</Text>
-        {leftMs > 0 ? (
+        {isValid ? (
           <Inline style={{ justifyContent: "space-between" }}>
             <Text variant="display" selectable>
               {inTwoHalves(code)}
@@ -55,7 +57,7 @@ function CodeCard({
             <TimeLeft ms={leftMs} />
           </Inline>
         ) : (
-          <Text variant="heading">This code has expired</Text>
+          <Text variant="heading">{leftMs > 0 ? "This code is used up" : "This code has expired"}</Text>
         )}
       </Column>
       {phone ? (
@@ -72,39 +74,23 @@ function CodeCard({
           text="Ask whoever runs your Kinflare service for the number."
         />
       )}
-      <Button look="plain" size="compact" icon="refresh" label="Get a new code" {...renew} />
+      <Button
+        look={isValid ? "plain" : "quiet"}
+        size="compact"
+        icon="refresh"
+        label="Get a new code"
+        {...renew}
+      />
     </Card>
   );
 }
 
-/** Stays live, so that the parent sees each step while still on the call. */
-export function RecentActions(): ReactNode {
-  const { clock } = useApp();
-  const { backend } = useHolder();
-  const actions = useRemote(useCallback(() => backend.call("assistant.actions"), [backend]));
-  const { value, reload } = actions;
-  const { shown, showMore } = usePaged(value?.items ?? []);
-  useEffect(() => value && clock.after(ACTIONS_POLL_MS, reload), [clock, value, reload]);
-
+function CodeWithActions(props: CodeProps): ReactNode {
+  const actions = useAssistantActions();
   return (
     <>
-      <SectionLabel>Recent actions</SectionLabel>
-      <Loaded remote={actions} offline="This list needs a connection">
-        {({ items }) =>
-          items.length === 0 ? (
-            <Text color={colors.muted}>
-              None yet. Everything that an assistant opens, views or sends is listed here.
-            </Text>
-          ) : (
-            <List>
-              {shown.map((action) => (
-                <ActionRow key={action.id} {...action} />
-              ))}
-            </List>
-          )
-        }
-      </Loaded>
-      <ShowMore showMore={showMore} />
+      <CodeCard {...props} isUsable={actions.value?.hasUsableCode ?? true} />
+      <RecentActions actions={actions} />
     </>
   );
 }
@@ -117,9 +103,8 @@ export function AssistantScreen(): ReactNode {
         An assistant can email or fax your documents. Read these out when asked.
       </Text>
       <Loaded remote={code} offline="A code needs a connection">
-        {(current) => <CodeCard {...current} onRenewed={code.reload} />}
+        {(current) => <CodeWithActions key={current.code} {...current} onRenewed={code.reload} />}
       </Loaded>
-      {code.value && <RecentActions />}
     </Screen>
   );
 }

@@ -52,6 +52,10 @@ export function SendForm({ backend, call, documentIds, onSettled }: Props): Reac
     toasts.done(`Sent to ${formatPhone(action.destination ?? destination)}.`);
   });
 
+  function changeChannel(nextChannel: SendChannel) {
+    if (nextChannel !== channel) form.set({ channel: nextChannel, destination: "", readBack: false });
+  }
+
   // A changed destination has not been read back.
   const destinationField = {
     ...form.field("destination"),
@@ -63,12 +67,7 @@ export function SendForm({ backend, call, documentIds, onSettled }: Props): Reac
       <Text variant="heading">
         {documentIds.length > 0 ? countOf(documentIds.length, "document") : "Choose the documents"}
       </Text>
-      <Segmented
-        label="Send by"
-        options={CHANNEL_OPTIONS}
-        value={channel}
-        onChange={(next) => form.set({ channel: next, readBack: false })}
-      />
+      <Segmented label="Send by" options={CHANNEL_OPTIONS} value={channel} onChange={changeChannel} />
       {channel === "fax" ? (
         <PhoneField
           label="Fax number the caller states"

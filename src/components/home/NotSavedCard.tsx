@@ -7,7 +7,7 @@ import {
 } from "@domain/limits";
 import type { ReactNode } from "react";
 import { type NotSaved, recordName } from "@/services/family/edits";
-import { useApp, useHolder } from "@/state/contexts";
+import { useApp, useFamily, useHolder } from "@/state/contexts";
 import { useAction } from "@/state/useAction";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -31,6 +31,7 @@ export function NotSavedCard({ entry }: { entry: NotSaved }): ReactNode {
       dependants.filter((edit) => edit.record.id !== record.id).map((edit) => recordName(edit.record)),
     ),
   ];
+  const owner = useFamily().members.find(({ id }) => "memberId" in record && id === record.memberId);
   const limit = LIMITS[action === "photo" ? "documents" : kind];
 
   const retry = useAction(() => queue.retry(entry));
@@ -42,6 +43,7 @@ export function NotSavedCard({ entry }: { entry: NotSaved }): ReactNode {
 
   return (
     <Card>
+      {owner && <Text variant="kicker">{owner.name}</Text>}
       <Text variant="heading" headingLevel={2}>
         {VERBS[action] + recordName(record)}
       </Text>

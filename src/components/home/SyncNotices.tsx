@@ -1,8 +1,9 @@
 import { countOf } from "@domain/text";
-import { router, useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback } from "react";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { useApp, useHolder } from "@/state/contexts";
+import { useRefreshOnFocus } from "@/state/useRefreshOnFocus";
 import { List } from "@/ui/Card";
 import { Row } from "@/ui/Row";
 import { Notice } from "@/ui/status";
@@ -13,7 +14,7 @@ export function SyncNotices(): ReactNode {
   const { connection, family } = useHolder();
   const online = useStore(connection.store, (state) => state.online);
   const { queue, notSaved } = useStore(family.queue.store);
-  useFocusEffect(useCallback(() => void family.refresh(), [family]));
+  useRefreshOnFocus();
 
   const waiting = `${countOf(queue.length, "change")} will be sent when it is back.${phone ? "" : " Keep this tab open."}`;
   return (

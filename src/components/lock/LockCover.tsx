@@ -2,6 +2,7 @@ import { isExhausted } from "@domain/pin";
 import { type ReactNode, useState } from "react";
 import { BackHandler } from "react-native";
 import { useStore } from "zustand";
+import type { CodeAnswer } from "@/services/auth";
 import { useApp, useHolder } from "@/state/contexts";
 import { useHoldEnd } from "@/state/useHoldEnd";
 import { Button } from "@/ui/Button";
@@ -18,14 +19,20 @@ type Step = "unlock" | "forgot" | "reset" | "undo";
 
 /** Everything a locked app can show. Each step offers the alert, and none shows anything private. */
 export function LockCover(): ReactNode {
-  const { auth, device } = useApp();
-  const { lock } = useHolder();
+  const { auth, device, toasts } = useApp();
+  const { accountId, lock } = useHolder();
   const exhausted = useStore(lock.store, ({ tries }) => isExhausted(tries));
   const wasReset = useHoldEnd() !== null;
   const signOut = useSignOut();
   const [step, setStep] = useState<Step>("unlock");
   // By default, Back would pop the hidden navigator under this overlay.
   useHardwareBack(BackHandler.exitApp);
+
+  async function signInAgain(answer: CodeAnswer) {
+    await auth.signIn(answer);
+    if (auth.store.getState().holder?.accountId !== accountId)
+      toasts.problem("That email belongs to a different account, and you are now signed in to it.");
+  }
 
   const otherWays = (
     <Inline gap={0} style={{ justifyContent: "center" }}>
@@ -46,7 +53,7 @@ export function LockCover(): ReactNode {
             key={step}
             title="Forgot your PIN?"
             text="Sign in again with your email, and then choose a new one."
-            onAnswer={(answer) => auth.signIn(answer).then(() => setStep("reset"))}
+            onAnswer={(answer) => signInAgain(answer).then(() => setStep("reset"))}
             {...frame}
           />
         );
@@ -75,7 +82,7 @@ export function LockCover(): ReactNode {
             title="Sign in again"
             text="The PIN was wrong 10 times. Nothing has been erased."
             offersBackup
-            onAnswer={auth.signIn}
+            onAnswer={signInAgain}
             footer={footer}
           >
             {otherWays}

@@ -1,6 +1,6 @@
 import { type Alert, ALERT_RETRY_PERIOD_MS } from "@domain/alert";
 import type { AlertContent } from "@domain/alertText";
-import { SECOND_MS } from "@domain/clock";
+import { MINUTE_MS, SECOND_MS } from "@domain/clock";
 import { ApiError, hasCode } from "@domain/errors";
 import { createStore } from "zustand/vanilla";
 import type { Adapters } from "../adapters";
@@ -19,6 +19,8 @@ export type OutgoingAlert = Stored<"alerts">[number];
 export type NewAlert = Pick<OutgoingAlert, "kind" | "message" | "channels" | "contactIds">;
 
 const CONTACT_SYNC_WAIT_MS = 2 * SECOND_MS;
+/** A practice alert that is queued for longer fails, so that it cannot arrive unexpectedly hours later. */
+const PRACTICE_TIMEOUT_MS = 10 * MINUTE_MS;
 /** With no answer by then, the screen calls the alert queued and offers the phone's own composer. */
 const PATIENCE_MS = 3 * SECOND_MS;
 
@@ -107,21 +109,28 @@ export async function openAlertQueue({
     void loop.run();
   }
 
-  async function post({ id, kind, channels, contactIds, raisedAt }: OutgoingAlert) {
+  async function postAlert({ id, kind, channels, contactIds, raisedAt }: OutgoingAlert) {
     if (clock.now() - raisedAt >= ALERT_RETRY_PERIOD_MS) {
       return update(id, { phase: "failed", error: "Kinflare could not be reached for 24 hours." });
+    }
+    if (kind === "practice" && clock.now() - raisedAt >= PRACTICE_TIMEOUT_MS) {
+      return update(id, { phase: "failed", error: "The practice could not be sent within 10 minutes." });
     }
     // "I'm safe" must not overtake the call for help that it answers.
     if (kind === "safe" && all().find(isWaiting)?.id !== id) return update(id, { phase: "queued" });
     if (timersRun && hasContactEdits(family)) await waitAtMost(clock, CONTACT_SYNC_WAIT_MS, family.refresh());
 
-    const unsyncedContactIds = hasContactEdits(family)
-      ? (contactIds ?? []).filter((contactId) => !family.isSynced(contactId))
-      : [];
+    const contacts = family.store.getState().family?.contacts ?? [];
+    const unsyncedIdsAtSend = contacts
+      .map((contact) => contact.id)
+      .filter((contactId) => !family.isSynced(contactId));
     const alert = findWaiting(id);
     if (!alert) return;
     const body = { id, channels, contactIds, ...contentOf(alert, clock.now()) };
-    noteAccepted(await (kind === "help" ? backend : unlockedBackend).call("alerts.send", { body }));
+    const response = await (kind === "help" ? backend : unlockedBackend).call("alerts.send", { body });
+    noteAccepted(response);
+    const recipientIds = contactIds ?? response.deliveries.map(({ contactId }) => contactId);
+    const unsyncedContactIds = unsyncedIdsAtSend.filter((contactId) => recipientIds.includes(contactId));
     if (unsyncedContactIds.length === 0) return drop(id);
     update(id, { phase: "accepted", unsyncedContactIds, error: null });
     repeatForSyncedContacts();
@@ -132,7 +141,7 @@ export async function openAlertQueue({
     if (!alert) return;
     const cancelPatience = clock.after(PATIENCE_MS, () => updateIfWaiting(id, { phase: "queued" }));
     try {
-      await post(alert);
+      await postAlert(alert);
     } catch (error) {
       // A practice that went out hours later would only frighten people.
       const givesUp = isPermanent(error) || (alert.kind === "practice" && hasCode(error, "RATE_LIMITED"));

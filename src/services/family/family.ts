@@ -35,7 +35,7 @@ export interface FamilyService {
   uploadProgress: Uploader["store"];
   /** Resolves once the edits are safe on the device. They reach the server when they can. */
   save(edits: NewEdit[], newFiles?: Record<string, FileData>): Promise<void>;
-  /** Whether the server has this contact, in any version. */
+  /** Whether the server has this contact with the same phone and email as this device. */
   isSynced(contactId: string): boolean;
   /** Reads the family and sends what is waiting. Never rejects. */
   refresh(): Promise<void>;
@@ -100,8 +100,13 @@ export async function openFamily({
     conflicts,
     uploadProgress: uploader.store,
     forget: snapshot.forget,
-    isSynced: (contactId) =>
-      snapshot.store.getState().current?.family.contacts.some(({ id }) => id === contactId) ?? false,
+
+    isSynced(contactId) {
+      const remote = snapshot.store.getState().current?.family.contacts.find(({ id }) => id === contactId);
+      const local = store.getState().family?.contacts.find(({ id }) => id === contactId);
+      if (!remote || !local) return false;
+      return remote.phone === local.phone && remote.email === local.email;
+    },
 
     async save(changes, newFiles = {}) {
       const { family } = store.getState();

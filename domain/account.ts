@@ -65,5 +65,4 @@ export const signedInDeviceSchema = z.object({
 
 export type Account = z.infer<typeof accountSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;
-export type SessionFacts = z.infer<typeof sessionSchema>;
 export type SignedInDevice = z.infer<typeof signedInDeviceSchema>;

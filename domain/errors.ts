@@ -59,7 +59,6 @@ export const errorBodySchema = z.object({
   }),
 });
 
-export type ErrorBody = z.infer<typeof errorBodySchema>;
 
 interface ErrorDetails {
   message?: string;

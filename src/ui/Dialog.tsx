@@ -3,6 +3,7 @@ import { AccessibilityInfo, Keyboard, Pressable, ScrollView, StyleSheet, View } 
 import { colors, radius, shadows, space } from "@/theme/tokens";
 import { useFocusReturn } from "./browserHooks";
 import { Button } from "./Button";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { Text } from "./Text";
 import { useDismissKey } from "./useDismissKey";
 
@@ -44,10 +45,10 @@ export function Dialog({ title, text, cancelLabel = "Cancel", onCancel, children
             {title}
           </Text>
           {text ? <Text color={colors.muted}>{text}</Text> : null}
-          <View style={styles.buttons}>
+          <DoubleTapGuard style={styles.buttons}>
             {children}
             <Button look="plain" label={cancelLabel} onPress={onCancel} />
-          </View>
+          </DoubleTapGuard>
         </ScrollView>
       </View>
     </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, shadows, space } from "@/theme/tokens";
-import { DoubleTapGuard } from "./DoubleTapGuard";
+import { ScreenDoubleTapGuard } from "./DoubleTapGuard";
 import { Icon, type IconName } from "./Icon";
 import { useTight } from "./layout";
 import { Text } from "./Text";
@@ -27,11 +27,11 @@ export function Dock({ left, centre, right }: Record<"left" | "centre" | "right"
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.anchor, { bottom: Math.max(bottom, space.lg) }]}>
-      <DoubleTapGuard role="navigation" aria-label="Main" style={styles.dock}>
+      <ScreenDoubleTapGuard role="navigation" aria-label="Main" style={styles.dock}>
         <View style={styles.side}>{left}</View>
         {centre}
         <View style={styles.side}>{right}</View>
-      </DoubleTapGuard>
+      </ScreenDoubleTapGuard>
     </View>
   );
 }

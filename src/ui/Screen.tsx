@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, sizes, space } from "@/theme/tokens";
 import { usePageTitle } from "./browserHooks";
 import { DOCK_CLEARANCE } from "./Dock";
-import { DoubleTapGuard } from "./DoubleTapGuard";
+import { ScreenDoubleTapGuard } from "./DoubleTapGuard";
 import { Header, type HeaderProps } from "./Header";
 import { useWide } from "./layout";
 import { Wash } from "./Wash";
@@ -51,7 +51,7 @@ export function Page({
   ];
   const centered = layout === "centered";
   // A centered page's footer holds "Hold to send alert", which must accept a touch immediately.
-  const FooterContainer = centered ? View : DoubleTapGuard;
+  const FooterContainer = centered ? View : ScreenDoubleTapGuard;
 
   function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     if (contentOffset.y + 2 * layoutMeasurement.height > contentSize.height) onNearEnd?.();

@@ -6,7 +6,7 @@ import { Button } from "@/ui/Button";
 import { Divided } from "@/ui/Card";
 import { Checkbox } from "@/ui/choices";
 import { Row } from "@/ui/Row";
-import { PrintSheetButton } from "../members/MemberHeader";
+import { PrintSheetButton } from "../members/PrintSheetButton";
 
 export function useLockerBytes(): number {
   return useFamily().documents.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);

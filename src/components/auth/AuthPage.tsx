@@ -47,7 +47,7 @@ export function AuthPage({ title, kicker, text, onBack, footer, children }: Prop
             {kicker}
           </Text>
         ) : null}
-        <Text variant="title" headingLevel={1} centered>
+        <Text variant={isShort && onBack ? "heading" : "title"} headingLevel={1} centered>
           {title}
         </Text>
         {text ? (

@@ -9,7 +9,7 @@ import { space } from "@/theme/tokens";
 import { Button, IconButton } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { ErrorText, useAttention } from "@/ui/FieldFrame";
-import { Inline, useTight } from "@/ui/layout";
+import { Inline } from "@/ui/layout";
 import { Text } from "@/ui/Text";
 import { CardPicture } from "./Thumbnail";
 import { useAttach } from "./useAttach";
@@ -23,7 +23,6 @@ interface Props {
 /** The front or the back of the document in a form, with the ways to fill it. */
 export function SideSlot({ side, form, isPdf }: Props): ReactNode {
   const { phone } = useApp().device;
-  const tight = useTight();
   const { from, problem } = useAttach((pick) => form.attach(side, pick));
   const { value: key, error, attention } = form.field(side);
   const fileButton = useAttention<View>(attention);
@@ -32,7 +31,7 @@ export function SideSlot({ side, form, isPdf }: Props): ReactNode {
   const storedUri = usePreviewUri(newFile || isPdf || form.initial.category === "payment_card" ? null : key);
 
   const emptyText = side === "front" ? "A picture, or a PDF of the whole document" : "If it has one";
-  const button = { look: tight && phone ? "plain" : "quiet", size: "compact" } as const;
+  const buttonProps = { look: "quiet", size: "compact" } as const;
   return (
     <Card role="group" aria-label={side === "front" ? "Front" : "Back"}>
       <View style={styles.top}>
@@ -58,19 +57,19 @@ export function SideSlot({ side, form, isPdf }: Props): ReactNode {
         )}
       </View>
       {!key && (
-        <Inline gap={tight ? 0 : space.sm}>
+        <Inline>
           {phone && (
             <Button
-              {...button}
+              {...buttonProps}
               look="main"
-              icon={tight ? undefined : "camera-outline"}
+              icon="camera-outline"
               label="Camera"
               {...from("takePicture")}
             />
           )}
-          {phone && <Button {...button} label="Photos" {...from("pickPicture")} />}
+          {phone && <Button {...buttonProps} label="Photos" {...from("pickPicture")} />}
           <Button
-            {...button}
+            {...buttonProps}
             ref={fileButton}
             label={phone ? "Files" : "Choose a file"}
             {...from("pickFile")}

@@ -11,7 +11,8 @@ import { ContactList } from "../contacts/ContactList";
 import { byCategory, DocumentGroups, DocumentTiles, NoDocuments } from "../locker/DocumentList";
 import { Description } from "./Description";
 import { CareFacts, HealthFacts } from "./HealthFacts";
-import { MemberHeader, PrintSheetButton } from "./MemberHeader";
+import { MemberHeader } from "./MemberHeader";
+import { PrintSheetButton } from "./PrintSheetButton";
 
 const TABS = [
   { value: "profile", label: "Profile" },

@@ -4,40 +4,14 @@ import { dotted } from "@domain/text";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useFamily } from "@/state/contexts";
-import { useAction } from "@/state/useAction";
 import { useNow } from "@/state/useNow";
-import { useTakeaway } from "@/state/useTakeaway";
 import { space } from "@/theme/tokens";
-import { Button, type ButtonLook, IconButton } from "@/ui/Button";
+import { Button, IconButton } from "@/ui/Button";
 import { Title } from "@/ui/Header";
 import { Inline, useTight, useWide } from "@/ui/layout";
 import { Text } from "@/ui/Text";
 import { goBack } from "../shell/navigation";
 import { MemberAvatar } from "./MemberAvatar";
-
-export function PrintSheetButton({
-  members,
-  label = "Print emergency sheet",
-  look = "quiet",
-}: {
-  members: Member[];
-  label?: string;
-  look?: ButtonLook;
-}): ReactNode {
-  const family = useFamily();
-  const { printSheet } = useTakeaway();
-  return (
-    <Button
-      look={look}
-      size="compact"
-      icon="print-outline"
-      label={label}
-      disabled={members.length === 0}
-      {...useAction(() => printSheet(family, members))}
-    />
-  );
-}
 
 export function MemberHeader({ member }: { member: Member }): ReactNode {
   const wide = useWide();

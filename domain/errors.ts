@@ -59,6 +59,7 @@ export const errorBodySchema = z.object({
   }),
 });
 
+export type ErrorBody = z.infer<typeof errorBodySchema>;
 
 interface ErrorDetails {
   message?: string;

@@ -12,6 +12,7 @@ import { Inline, useTight, useWide } from "@/ui/layout";
 import { Text } from "@/ui/Text";
 import { goBack } from "../shell/navigation";
 import { MemberAvatar } from "./MemberAvatar";
+import { PrintSheetButton } from "./PrintSheetButton";
 
 export function MemberHeader({ member }: { member: Member }): ReactNode {
   const wide = useWide();

@@ -39,7 +39,7 @@ function CodeCard({
   const isValid = isUsable && leftMs > 0;
 
   return (
-    <Card style={{ padding: space.xl, paddingBottom: space.sm }}>
+    <Card style={{ padding: space.xl }}>
       <Column gap={space.xs}>
         <Text variant="kicker">Assistant ID</Text>
         <Text variant="title" selectable style={{ letterSpacing: 3 }}>

@@ -21,8 +21,8 @@ export type NewAlert = Pick<OutgoingAlert, "kind" | "message" | "channels" | "co
 const CONTACT_SYNC_WAIT_MS = 2 * SECOND_MS;
 /** A practice alert that is queued for longer fails, so that it cannot arrive unexpectedly hours later. */
 const PRACTICE_TIMEOUT_MS = 10 * MINUTE_MS;
-/** With no answer by then, the screen calls the alert queued and offers the phone's own composer. */
-const PATIENCE_MS = 3 * SECOND_MS;
+/** Without a response in this time, the phase becomes `queued`, in which the SMS composer is offered. */
+const RESPONSE_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** The alerts that the server has not finished with. It runs while the app is locked. */
 export interface AlertQueue {
@@ -139,7 +139,9 @@ export async function openAlertQueue({
   async function attempt(id: string) {
     const alert = findWaiting(id);
     if (!alert) return;
-    const cancelPatience = clock.after(PATIENCE_MS, () => updateIfWaiting(id, { phase: "queued" }));
+    const cancelResponseTimer = clock.after(RESPONSE_TIMEOUT_MS, () =>
+      updateIfWaiting(id, { phase: "queued" }),
+    );
     try {
       await postAlert(alert);
     } catch (error) {
@@ -151,7 +153,7 @@ export async function openAlertQueue({
       if (alert.kind !== "safe" && !isFresh(alert.fix, clock.now())) void location.search();
       throw error;
     } finally {
-      cancelPatience();
+      cancelResponseTimer();
     }
   }
 

@@ -7,6 +7,9 @@ export interface CallRow extends Pick<Call, "id" | "expiresAt"> {
   accountId: string;
 }
 
+/** Parameters: $1 is the account id, $2 the maximum number of tries and $3 the current time. */
+const USABLE_CODE_CONDITION = "account_id = $1 AND NOT used AND tries < $2 AND expires_at > $3";
+
 export async function saveAssistantCode(
   db: Db,
   accountId: string,
@@ -30,19 +33,19 @@ export async function tryAssistantCode(
 ): Promise<boolean> {
   const row = await queryFirst<{ used: boolean }>(
     db,
-    `UPDATE assistant_codes SET tries = tries + 1, used = (code_hash = $2)
-     WHERE account_id = $1 AND NOT used AND tries < $3 AND expires_at > $4 RETURNING used`,
-    [accountId, codeHash, MAX_CODE_TRIES, toInstant(now)],
+    `UPDATE assistant_codes SET tries = tries + 1, used = (code_hash = $4)
+     WHERE ${USABLE_CODE_CONDITION} RETURNING used`,
+    [accountId, MAX_CODE_TRIES, toInstant(now), codeHash],
   );
   return row?.used ?? false;
 }
 
 export async function hasUsableCode(db: Db, accountId: string, now: number): Promise<boolean> {
-  const row = await queryFirst(
-    db,
-    "SELECT 1 FROM assistant_codes WHERE account_id = $1 AND NOT used AND tries < $2 AND expires_at > $3",
-    [accountId, MAX_CODE_TRIES, toInstant(now)],
-  );
+  const row = await queryFirst(db, `SELECT 1 FROM assistant_codes WHERE ${USABLE_CODE_CONDITION}`, [
+    accountId,
+    MAX_CODE_TRIES,
+    toInstant(now),
+  ]);
   return row !== null;
 }
 

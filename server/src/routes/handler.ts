@@ -22,8 +22,8 @@ export interface Download {
 /** A handler's answer when the caller's ETag is current. */
 export const UNCHANGED = Symbol("unchanged");
 
-/** A response body that is already JSON text. Its handler sets the content type. */
-type SerializedJson = string;
+/** Only `family.get` may return JSON text. Its handler sets the content type. */
+type SerializedJson<Name extends RouteName> = Name extends "family.get" ? string : never;
 
 type Routes = typeof ROUTES;
 
@@ -36,7 +36,7 @@ export type Incoming<Name extends RouteName> = ParsedInput<Name> & {
 type Answer<Name extends RouteName> = Routes[Name] extends { download: true }
   ? Promise<Download>
   : Routes[Name] extends { answer: unknown }
-    ? Promise<RouteAnswer<Name> | SerializedJson | typeof UNCHANGED>
+    ? Promise<RouteAnswer<Name> | SerializedJson<Name> | typeof UNCHANGED>
     : Promise<void>;
 
 /** The handlers of every route whose name starts with `Prefix`. */

@@ -63,6 +63,12 @@ export function hasContactEdits({ queue }: FamilyService): boolean {
     .queue.some(({ kind, action }) => kind === "contacts" || (kind === "members" && action === "delete"));
 }
 
+function listUnsyncedContactIds(family: FamilyService): string[] {
+  if (!hasContactEdits(family)) return [];
+  const contacts = family.store.getState().family?.contacts ?? [];
+  return contacts.map(({ id }) => id).filter((id) => !family.isSynced(id));
+}
+
 /** Nobody gets an old call for help once the parent is safe, nor an old "I'm safe" after a new call. */
 function isOutdatedBy({ kind }: NewAlert, earlier: OutgoingAlert): boolean {
   return kind === "safe" ? earlier.phase === "accepted" : kind === "help" && earlier.kind === "safe";
@@ -120,10 +126,7 @@ export async function openAlertQueue({
     if (kind === "safe" && all().find(isWaiting)?.id !== id) return update(id, { phase: "queued" });
     if (timersRun && hasContactEdits(family)) await waitAtMost(clock, CONTACT_SYNC_WAIT_MS, family.refresh());
 
-    const contacts = family.store.getState().family?.contacts ?? [];
-    const unsyncedIdsAtSend = contacts
-      .map((contact) => contact.id)
-      .filter((contactId) => !family.isSynced(contactId));
+    const unsyncedIdsAtSend = listUnsyncedContactIds(family);
     const alert = findWaiting(id);
     if (!alert) return;
     const body = { id, channels, contactIds, ...contentOf(alert, clock.now()) };
